@@ -1,0 +1,7 @@
+"""Development entry point for the Celery worker and beat."""
+
+from celery import Celery
+
+from dev.wsgi import app as flask_app
+
+celery: Celery = flask_app.extensions["celery"]

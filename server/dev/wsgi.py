@@ -1,0 +1,30 @@
+"""Development entry point: the production app with fakes and the mailbox page."""
+
+import logging
+
+from flask_cors import CORS
+
+from dev import app_links, fake_google, mailbox
+from dev.fake_purchases import FakePurchaseVerifier
+from dev.logging_push import LoggingPushService
+from dev.settings import load_dev_settings
+from porchlight.app import create_app
+from porchlight.integrations.push import StoredPushService
+from porchlight.services import Services
+
+logging.basicConfig(format="%(levelname)s %(name)s: %(message)s")
+logging.getLogger("dev").setLevel(logging.INFO)
+
+settings = load_dev_settings()
+services = Services(
+    push=LoggingPushService(StoredPushService()),
+    calendar=fake_google.create_dev_calendar_client(settings),
+    purchases=FakePurchaseVerifier(),
+)
+app = create_app(settings, services)
+app.config.update(TEMPLATES_AUTO_RELOAD=True, SEND_FILE_MAX_AGE_DEFAULT=0)
+app.register_blueprint(app_links.blueprint)
+app.register_blueprint(mailbox.blueprint)
+app.register_blueprint(fake_google.blueprint)
+# The browser preview is served from another origin. A phone needs no CORS.
+CORS(app, max_age=3600)

@@ -1,0 +1,1 @@
+"""JSON routes and the WebSocket. Each module defines `blueprint`; shared code is in `common`."""

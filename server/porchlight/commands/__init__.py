@@ -1,0 +1,1 @@
+"""Operator commands for the `flask` CLI. Each module defines `blueprint`."""

@@ -1,0 +1,1 @@
+"""Adapters for systems outside this server. They hold no business rules."""

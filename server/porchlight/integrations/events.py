@@ -1,0 +1,66 @@
+"""Live events, carried by one Redis channel per member. An event holds ids and no other data."""
+
+from collections.abc import Iterable
+from enum import StrEnum
+from functools import partial
+from uuid import UUID
+
+from flask import current_app
+from redis import Redis
+from redis.client import PubSub
+
+from porchlight.integrations.redis_dispatch import REDIS_TIMEOUT_SECONDS, dispatch_after_commit
+from porchlight.schemas.base import ResponseSchema
+from porchlight.settings import Settings
+
+
+class EventType(StrEnum):
+    CONNECTION_READY = "connection.ready"
+    SESSION_REVOKED = "session.revoked"
+    ACCOUNT_UPDATED = "account.updated"
+    LEAD_CREATED = "lead.created"
+    LEAD_UPDATED = "lead.updated"
+    MESSAGE_RECEIVED = "message.received"
+    MESSAGE_UPDATED = "message.updated"
+    BOOKING_CHANGED = "booking.changed"
+    NOTIFICATION_CREATED = "notification.created"
+
+
+class LiveEvent(ResponseSchema):
+    type: EventType
+    lead_id: UUID | None = None
+    message_id: UUID | None = None
+    booking_id: UUID | None = None
+    notification_id: UUID | None = None
+
+    def serialize_frame(self) -> str:
+        return self.model_dump_json(exclude_none=True)
+
+
+def create_event_client(settings: Settings) -> Redis:
+    return Redis.from_url(
+        str(settings.redis_url), socket_timeout=REDIS_TIMEOUT_SECONDS, decode_responses=True
+    )
+
+
+def publish_event(member_ids: Iterable[UUID], event: LiveEvent) -> None:
+    """Send `event` to each of `member_ids` once the current transaction commits."""
+    client = _get_event_client()
+    frame = event.serialize_frame()
+    for member_id in set(member_ids):
+        dispatch_after_commit(partial(client.publish, _build_channel_name(member_id), frame))
+
+
+def subscribe_to_events(member_id: UUID) -> PubSub:
+    subscription = PubSub(_get_event_client().connection_pool, ignore_subscribe_messages=True)
+    subscription.subscribe(_build_channel_name(member_id))  # type: ignore[no-untyped-call]
+    return subscription
+
+
+def _get_event_client() -> Redis:
+    client: Redis = current_app.extensions["event_client"]
+    return client
+
+
+def _build_channel_name(member_id: UUID) -> str:
+    return f"events:{member_id}"

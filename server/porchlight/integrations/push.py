@@ -1,0 +1,21 @@
+"""Delivers notifications to members without a push vendor."""
+
+from typing import Protocol
+
+from porchlight.integrations.events import EventType, LiveEvent, publish_event
+from porchlight.models import Notification, db
+
+
+class PushService(Protocol):
+    def send_notification(self, notification: Notification) -> None:
+        """Deliver `notification` if the current transaction commits."""
+
+
+class StoredPushService:
+    """Stores each notification for the app to fetch, and announces it on the WebSocket."""
+
+    def send_notification(self, notification: Notification) -> None:
+        db.session.add(notification)
+        db.session.flush()
+        event = LiveEvent(type=EventType.NOTIFICATION_CREATED, notification_id=notification.id)
+        publish_event([notification.member_id], event)

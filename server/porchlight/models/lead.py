@@ -1,0 +1,134 @@
+import secrets
+from datetime import datetime
+from enum import StrEnum
+from typing import TYPE_CHECKING, TypedDict
+from uuid import UUID
+
+from sqlalchemy import Computed, Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from porchlight.clock import get_current_time
+from porchlight.models.base import Base, BusinessId, CreationTime, MemberId, PrimaryKey
+from porchlight.models.business import Business
+from porchlight.models.member import Member
+
+if TYPE_CHECKING:
+    from porchlight.models.reminder import Reminder
+
+MAX_SUMMARY_LENGTH = 160
+# Name, email, address and phone digits, in lower case and without diacritics.
+SEARCH_TEXT_SQL = (
+    "lower(regexp_replace(normalize("
+    "name || ' ' || coalesce(email, '') || ' ' || coalesce(address, '') || ' ' || "
+    "regexp_replace(coalesce(phone, ''), '[^0-9]', '', 'g')"
+    r", NFKD), '[\u0300-\u036f]', '', 'g'))"
+)
+
+
+class Stage(StrEnum):
+    NEW = "new"
+    CONTACTED = "contacted"
+    FOLLOWUP = "followup"
+    BOOKED = "booked"
+
+
+class LeadSource(StrEnum):
+    EMBED = "embed"
+    PAGE = "page"
+    LINK = "link"
+    MANUAL = "manual"
+
+
+class ArchiveReason(StrEnum):
+    DONE = "done"
+    LOST = "lost"
+    SPAM = "spam"
+
+
+class Answer(TypedDict):
+    """A custom field's value, with the label and `FieldType` that the field had at submission."""
+
+    label: str
+    type: str
+    value: str
+
+
+def generate_reply_token() -> str:
+    return secrets.token_hex(16)
+
+
+class Lead(Base):
+    __tablename__ = "leads"
+    __table_args__ = (
+        UniqueConstraint("business_id", "submission_digest"),
+        Index(None, "business_id", "created_at", "id"),
+        Index(
+            "ix_leads_pipeline",
+            "business_id",
+            "stage",
+            "created_at",
+            "id",
+            postgresql_where=text("deleted_at IS NULL AND archived_at IS NULL"),
+        ),
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+    )
+
+    id: Mapped[PrimaryKey]
+    business_id: Mapped[BusinessId]
+    assignee_id: Mapped[MemberId] = mapped_column(index=True)
+    name: Mapped[str]
+    email: Mapped[str | None]
+    phone: Mapped[str | None]
+    address: Mapped[str | None]
+    notes: Mapped[str] = mapped_column(default="")
+    search_text: Mapped[str] = mapped_column(
+        Computed(SEARCH_TEXT_SQL, persisted=True), deferred=True
+    )
+
+    answers: Mapped[list[Answer]] = mapped_column(JSONB, default=list)
+    source: Mapped[LeadSource]
+    # Keyed by query parameter name, such as utm_source or gclid.
+    utm: Mapped[dict[str, str] | None] = mapped_column(JSONB(none_as_null=True))
+    # Hash of the submissionId and the submitted content, which makes a repeated post idempotent.
+    submission_digest: Mapped[str | None]
+
+    stage: Mapped[Stage] = mapped_column(default=Stage.NEW)
+    stage_changed_at: Mapped[datetime | None]
+    # The member whose action caused the last stage change; None for a customer's action.
+    stage_changed_by_id: Mapped[UUID | None]
+    first_response_at: Mapped[datetime | None]
+    first_response_reminder_due_at: Mapped[datetime | None] = mapped_column(index=True)
+    # When the business last contacted the customer; None once the customer has replied.
+    awaiting_reply_since: Mapped[datetime | None]
+
+    reply_token: Mapped[str] = mapped_column(unique=True, default=generate_reply_token)
+    # Message-IDs of the lead's email thread, oldest first.
+    email_references: Mapped[list[str]] = mapped_column(JSONB, default=list, deferred=True)
+
+    created_at: Mapped[CreationTime]
+    updated_at: Mapped[CreationTime] = mapped_column(onupdate=get_current_time)
+    archived_at: Mapped[datetime | None]
+    archive_reason: Mapped[ArchiveReason | None]
+    deleted_at: Mapped[datetime | None]
+
+    business: Mapped[Business] = relationship()
+    assignee: Mapped[Member] = relationship()
+    open_reminder: Mapped["Reminder | None"] = relationship(
+        primaryjoin="and_(Reminder.lead_id == Lead.id, ~Reminder.done)", viewonly=True
+    )
+
+    @property
+    def first_name(self) -> str:
+        return self.name.split()[0]
+
+    @property
+    def summary(self) -> str:
+        """One line about the job: the answers other than the address, or else the notes."""
+        values = [answer["value"] for answer in self.answers if answer["value"] != self.address]
+        return (" · ".join(values) or self.notes)[:MAX_SUMMARY_LENGTH].replace("\n", " ")

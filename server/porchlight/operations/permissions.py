@@ -1,0 +1,19 @@
+from porchlight.errors import ForbiddenError, ProRequiredError
+from porchlight.models import Business, Member, Plan
+
+
+def require_owner(member: Member) -> None:
+    if not member.is_owner:
+        raise ForbiddenError("Only the owner can do this.")
+
+
+def require_pro(business: Business, feature_name: str) -> None:
+    if business.plan is not Plan.PRO:
+        raise ProRequiredError(f"{feature_name} is part of Pro.")
+
+
+def require_write_access(member: Member) -> None:
+    if member.is_read_only:
+        raise ProRequiredError(
+            "Pro has ended, so staff can't make changes. Ask the owner to renew."
+        )

@@ -1,0 +1,47 @@
+from datetime import timedelta
+
+from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy.orm import joinedload
+
+from porchlight.clock import get_current_time
+from porchlight.crypto import generate_token, hash_token
+from porchlight.errors import UnauthenticatedError
+from porchlight.integrations.events import EventType, LiveEvent, publish_event
+from porchlight.models import Member, User, UserSession, db
+
+SESSION_LIFETIME = timedelta(days=90)
+# Limits writes to last_used_at, which would otherwise happen on every request.
+LAST_USED_RESOLUTION = timedelta(hours=1)
+
+
+def add_session(user: User, *, is_from_email_link: bool = False) -> str:
+    """Add a session for `user` to the transaction and return its token."""
+    token = generate_token()
+    db.session.add(
+        UserSession(user=user, token_hash=hash_token(token), is_from_email_link=is_from_email_link)
+    )
+    return token
+
+
+def authenticate_token(token: str) -> UserSession:
+    """Return the session of `token`, with its user, member and business loaded."""
+    now = get_current_time()
+    session = db.session.scalar(
+        select(UserSession)
+        .where(UserSession.token_hash == hash_token(token))
+        .options(joinedload(UserSession.user).joinedload(User.member).joinedload(Member.business))
+    )
+    if session is None or now - session.last_used_at >= SESSION_LIFETIME:
+        raise UnauthenticatedError("Sign in to continue.")
+
+    if now - session.last_used_at >= LAST_USED_RESOLUTION:
+        session.last_used_at = now
+        db.session.commit()
+    return session
+
+
+def revoke_sessions(user: User, *conditions: ColumnElement[bool]) -> None:
+    """Delete the sessions of `user` that match `conditions`, and close their WebSockets."""
+    db.session.execute(delete(UserSession).where(UserSession.user_id == user.id, *conditions))
+    if user.member is not None:
+        publish_event([user.member.id], LiveEvent(type=EventType.SESSION_REVOKED))

@@ -1,0 +1,1 @@
+"""Server-rendered routes. Each module defines `blueprint`."""

@@ -1,0 +1,1 @@
+"""Request and response schemas, which are the source of openapi.json."""

@@ -1,0 +1,87 @@
+"""Field types that normalize what people type, shared by all request schemas."""
+
+import re
+import unicodedata
+from datetime import UTC, date, datetime
+from typing import Annotated
+
+from email_validator import EmailNotValidError, validate_email
+from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field
+
+# Control characters other than whitespace, and unpaired surrogates. PostgreSQL refuses NUL.
+UNSTORABLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f\ud800-\udfff]")
+# Zero-width characters, direction marks and variation selectors, which copy and paste adds.
+INVISIBLE_CHARACTERS = re.compile(
+    "[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff]"
+)
+DASHES = re.compile("[\u2010-\u2015\u2212\u30fc]")
+PHONE_PATTERN = re.compile(r"(?P<number>\(?\+?[0-9 ()./-]+)(,? ?(x|ext\.?|#) ?[0-9]{1,6})?", re.I)
+PHONE_DIGIT_COUNTS = range(7, 21)
+SUPPORTED_YEARS = range(2000, 2200)
+
+
+def normalize_single_line(value: object) -> object:
+    if not isinstance(value, str):
+        return value
+    return " ".join(UNSTORABLE_CHARACTERS.sub("", value).split())
+
+
+def normalize_multiline(value: object) -> object:
+    if not isinstance(value, str):
+        return value
+    return "\n".join(UNSTORABLE_CHARACTERS.sub("", value).splitlines()).strip()
+
+
+def convert_blank_to_none(value: object) -> object:
+    return None if normalize_single_line(value) == "" else value
+
+
+def normalize_email(value: str) -> str:
+    try:
+        result = validate_email(_remove_formatting(value), check_deliverability=False)
+    except EmailNotValidError as error:
+        raise ValueError("Enter an email address like name@example.com.") from error
+    if result.ascii_email is None:
+        raise ValueError("Use an email address without accented letters before the @.")
+    return result.ascii_email.lower()
+
+
+def normalize_phone(value: str) -> str:
+    """Return `value` in ASCII, with its grouping kept."""
+    phone = DASHES.sub("-", _remove_formatting(value))
+    phone = re.sub(r"\d", lambda digit: str(int(digit[0])), phone)
+    match = PHONE_PATTERN.fullmatch(phone)
+    if match is None or len(re.findall(r"\d", match["number"])) not in PHONE_DIGIT_COUNTS:
+        raise ValueError("Enter a phone number of 7 to 20 digits.")
+    return phone
+
+
+def validate_year(value: date) -> date:
+    if value.year not in SUPPORTED_YEARS:
+        raise ValueError("Choose a date between the years 2000 and 2199.")
+    return value
+
+
+def convert_to_utc(value: datetime) -> datetime:
+    return value.astimezone(UTC)
+
+
+def _remove_formatting(value: str) -> str:
+    return INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFKC", value)).strip()
+
+
+# In an Annotated type these follow the Field, so that its length limits apply to normalized text.
+SingleLine = BeforeValidator(normalize_single_line)
+Multiline = BeforeValidator(normalize_multiline)
+BlankAsNone = BeforeValidator(convert_blank_to_none)
+
+Name = Annotated[str, Field(min_length=1, max_length=100), SingleLine]
+Notes = Annotated[str, Field(max_length=5000), Multiline]
+SearchText = Annotated[str, Field(max_length=200), SingleLine]
+Token = Annotated[str, Field(min_length=1, max_length=200), SingleLine]
+EmailAddress = Annotated[str, Field(max_length=254), SingleLine, AfterValidator(normalize_email)]
+PhoneNumber = Annotated[str, Field(max_length=60), SingleLine, AfterValidator(normalize_phone)]
+OptionalEmailAddress = Annotated[EmailAddress | None, BlankAsNone]
+OptionalPhoneNumber = Annotated[PhoneNumber | None, BlankAsNone]
+CalendarDate = Annotated[date, AfterValidator(validate_year)]
+Instant = Annotated[AwareDatetime, AfterValidator(validate_year), AfterValidator(convert_to_utc)]

@@ -1,0 +1,7 @@
+from typing import Literal
+
+from porchlight.schemas.base import ResponseSchema
+
+
+class HealthResponse(ResponseSchema):
+    status: Literal["ok"]

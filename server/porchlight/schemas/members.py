@@ -1,0 +1,24 @@
+from datetime import datetime
+from uuid import UUID
+
+from porchlight.models import CalendarStatus, MemberStatus, Role
+from porchlight.schemas.base import ResponseSchema
+from porchlight.schemas.weekly_hours import WeeklyHours
+
+
+class MemberResponse(ResponseSchema):
+    id: UUID
+    name: str
+    email: str
+    role: Role
+    status: MemberStatus
+    hours: WeeklyHours
+    is_read_only: bool
+    gcal_connected: bool
+    calendar_status: CalendarStatus
+    invitation_expires_at: datetime | None
+
+
+class MemberPage(ResponseSchema):
+    items: list[MemberResponse]
+    next_cursor: str | None

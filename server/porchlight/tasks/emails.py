@@ -1,0 +1,16 @@
+from uuid import UUID
+
+from celery import shared_task
+
+from porchlight.integrations.task_queue import TaskName
+from porchlight.operations import email_delivery
+
+
+@shared_task(name=TaskName.SEND_EMAIL)
+def send_email(outgoing_email_id: UUID) -> None:
+    email_delivery.send_email(outgoing_email_id)
+
+
+@shared_task(name=TaskName.ENQUEUE_PENDING_EMAILS)
+def enqueue_pending_emails() -> None:
+    email_delivery.enqueue_pending_emails()

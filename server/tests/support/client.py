@@ -1,0 +1,32 @@
+from contextvars import Context
+
+from flask import current_app
+from flask.testing import FlaskClient
+
+from porchlight.models import db
+from porchlight.operations.sessions import add_session
+
+
+class IsolatedClient(FlaskClient):
+    """Runs each request outside the test's app context, so it has its own database session."""
+
+    def open(self, *args, **kwargs):
+        response = Context().run(super().open, *args, **{**kwargs, "buffered": True})
+        db.session.expire_all()
+        return response
+
+
+def create_session_token(user, **session_options):
+    token = add_session(user, **session_options)
+    db.session.commit()
+    return token
+
+
+def create_token_client(token):
+    client = current_app.test_client()
+    client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
+    return client
+
+
+def create_client(user, **session_options):
+    return create_token_client(create_session_token(user, **session_options))

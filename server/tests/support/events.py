@@ -1,0 +1,26 @@
+import json
+from contextlib import contextmanager
+
+from porchlight.integrations.events import subscribe_to_events
+
+
+@contextmanager
+def capture_events(member):
+    """Yield a list that holds, after the block, the events published to `member` inside it."""
+    events = []
+    with subscribe_to_events(member.id) as subscription:
+        read_events(subscription)
+        yield events
+        events.extend(read_events(subscription))
+
+
+def read_events(subscription):
+    # Redis answers in order, so every earlier event arrives before the reply to PING.
+    subscription.ping()
+    events = []
+    while True:
+        message = subscription.get_message(timeout=1)
+        if message and message["type"] == "pong":
+            return events
+        if message:
+            events.append(json.loads(message["data"]))
