@@ -1,0 +1,26 @@
+import { Text, type TextProps } from 'react-native';
+
+import { typography, type ColorName, type TextVariant } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

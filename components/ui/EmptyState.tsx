@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { radius, spacing, type Theme } from '@/constants/theme';
+import { useStyles } from '@/context/ThemeContext';
+import type { IconName } from '@/types/icon';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.container}>
+      <View style={styles.outerCircle}>
+        <View style={styles.innerCircle}>
+          <Icon name={icon} size={38} color="primary" />
+        </View>
+      </View>
+      <AppText variant="subtitle" role="heading" align="center">
+        {title}
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        {message}
+      </AppText>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    container: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
+    outerCircle: {
+      marginBottom: spacing.md,
+      padding: spacing.md,
+      borderRadius: radius.pill,
+      backgroundColor: colors.primaryTint,
+    },
+    innerCircle: {
+      width: 88,
+      height: 88,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.pill,
+      backgroundColor: colors.primaryTintStrong,
+    },
+    action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
+  });

@@ -1,0 +1,6 @@
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+}
+
+export const API_URL = apiUrl;

@@ -1,0 +1,34 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+import { isTransientError } from '@/services/api/apiError';
+import { showErrorToast } from '@/utils/feedback';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    mutationMeta: {
+      /** Set when a form or sheet displays the error. Any other failure is shown as a toast. */
+      isErrorShownInline?: boolean;
+    };
+  }
+}
+
+const MAX_QUERY_RETRY_COUNT = 1;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 30_000,
+        retry: (failureCount, error) =>
+          isTransientError(error) && failureCount < MAX_QUERY_RETRY_COUNT,
+      },
+      // The default network mode pauses an offline mutation, which leaves its button loading.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+    mutationCache: new MutationCache({
+      onError: (error, _variables, _result, mutation) => {
+        if (!mutation.meta?.isErrorShownInline) showErrorToast(error.message);
+      },
+    }),
+  });
+}

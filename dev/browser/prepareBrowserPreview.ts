@@ -1,0 +1,13 @@
+import { API_URL } from '@/config/environment';
+import { httpClient } from '@/services/api/httpClient';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
+export function prepareBrowserPreview(): void {
+  // API_URL holds the address for phones. The browser uses the host that served the page.
+  const apiUrl = new URL(API_URL);
+  apiUrl.hostname = window.location.hostname;
+  httpClient.defaults.baseURL = apiUrl.origin;
+
+  // In a browser, an OAuth redirect loads the app in a popup, which must report to its opener.
+  maybeCompleteAuthSession();
+}

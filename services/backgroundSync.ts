@@ -1,0 +1,3 @@
+import type { AppServices } from '@/services/appServices';
+
+export function registerBackgroundSync(services: AppServices): void {}

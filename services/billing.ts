@@ -1,0 +1,3 @@
+export type BillingService = object;
+
+export const storeBillingService: BillingService = {};

@@ -1,0 +1,17 @@
+import * as SecureStore from 'expo-secure-store';
+
+export interface TokenStorage {
+  loadToken: () => Promise<string | null>;
+  saveToken: (token: string) => Promise<void>;
+  deleteToken: () => Promise<void>;
+}
+
+const TOKEN_KEY = 'session-token';
+// The background task reads the token while the phone is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureTokenStorage: TokenStorage = {
+  loadToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  saveToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+};

@@ -1,0 +1,5 @@
+import type { BillingService } from '@/services/billing';
+
+export function createMockBillingService() {
+  return {} satisfies BillingService;
+}

@@ -1,0 +1,5 @@
+import type { PushService } from '@/services/push';
+
+export function createMockPushService() {
+  return {} satisfies PushService;
+}
