@@ -52,6 +52,11 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_email_tokens_email"), "email_tokens", ["email"], unique=False)
     op.create_table(
+        "retired_slugs",
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("slug", name=op.f("pk_retired_slugs")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -157,11 +162,49 @@ def upgrade() -> None:
         op.f("ix_message_templates_business_id"), "message_templates", ["business_id"], unique=False
     )
     op.create_table(
+        "store_purchases",
+        sa.Column(
+            "store",
+            sa.Enum("apple", "google", name="store", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("purchase_id", sa.Text(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("next_refresh_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_store_purchases_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("store", "purchase_id", name=op.f("pk_store_purchases")),
+    )
+    op.create_index(
+        op.f("ix_store_purchases_business_id"), "store_purchases", ["business_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_store_purchases_next_refresh_at"),
+        "store_purchases",
+        ["next_refresh_at"],
+        unique=False,
+    )
+    op.create_table(
         "subscriptions",
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("entitlement", sa.Text(), nullable=False),
         sa.Column("trial_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("grant_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "store",
+            sa.Enum("apple", "google", name="store", native_enum=False, length=32),
+            nullable=True,
+        ),
         sa.Column("renews_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"],
             ["businesses.id"],
@@ -186,6 +229,56 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "calendar_authorizations",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("state_hash", sa.Text(), nullable=False),
+        sa.Column("encrypted_code_verifier", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_calendar_authorizations_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("pk_calendar_authorizations")),
+    )
+    op.create_table(
+        "calendar_connections",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.LargeBinary(), nullable=False),
+        sa.Column("should_block_busy_times", sa.Boolean(), nullable=False),
+        sa.Column("busy_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("busy_times_expire_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_refresh_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_calendar_connections_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("pk_calendar_connections")),
+    )
+    op.create_index(
+        op.f("ix_calendar_connections_next_refresh_at"),
+        "calendar_connections",
+        ["next_refresh_at"],
+        unique=False,
+    )
+    op.create_table(
+        "devices",
+        sa.Column("installation_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("installation_id", name=op.f("pk_devices")),
+    )
+    op.create_index(op.f("ix_devices_session_id"), "devices", ["session_id"], unique=False)
+    op.create_table(
         "leads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -199,7 +292,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "lower(regexp_replace(normalize(name || ' ' || coalesce(email, '') || ' ' || coalesce(address, '') || ' ' || regexp_replace(coalesce(phone, ''), '[^0-9]', '', 'g'), NFKD), '[\\u0300-\\u036f]', '', 'g'))",
+                "replace(translate(regexp_replace(lower(normalize(name || ' ' || coalesce(email, '') || ' ' || coalesce(address, '') || ' ' || regexp_replace(coalesce(phone, ''), '[a-z#].*|[^0-9]', '', 'gi'), NFKD)), '[̀-ͯ''’]', '', 'g'), 'øłđı', 'oldi'), 'ß', 'ss')",
                 persisted=True,
             ),
             nullable=False,
@@ -252,7 +345,26 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("reply_token", name=op.f("uq_leads_reply_token")),
     )
-    op.create_index(op.f("ix_leads_assignee_id"), "leads", ["assignee_id"], unique=False)
+    op.create_index(
+        op.f("ix_leads_assignee_id_created_at_id"),
+        "leads",
+        ["assignee_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leads_assignee_id_stage_created_at_id"),
+        "leads",
+        ["assignee_id", "stage", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL AND archived_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_leads_business_id_archived_at_id"),
+        "leads",
+        ["business_id", "archived_at", "id"],
+        unique=False,
+        postgresql_where="archived_at IS NOT NULL",
+    )
     op.create_index(
         op.f("ix_leads_business_id_created_at_id"),
         "leads",
@@ -260,17 +372,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_leads_first_response_reminder_due_at"),
+        op.f("ix_leads_business_id_deleted_at_id"),
         "leads",
-        ["first_response_reminder_due_at"],
+        ["business_id", "deleted_at", "id"],
         unique=False,
+        postgresql_where="deleted_at IS NOT NULL",
     )
     op.create_index(
-        "ix_leads_pipeline",
+        op.f("ix_leads_business_id_email"), "leads", ["business_id", "email"], unique=False
+    )
+    op.create_index(
+        op.f("ix_leads_business_id_stage_created_at_id"),
         "leads",
         ["business_id", "stage", "created_at", "id"],
         unique=False,
         postgresql_where=sa.text("deleted_at IS NULL AND archived_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_leads_first_response_reminder_due_at"),
+        "leads",
+        ["first_response_reminder_due_at"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_leads_search_text"),
@@ -296,6 +418,26 @@ def upgrade() -> None:
         op.f("ix_time_off_member_id_end"), "time_off", ["member_id", "end"], unique=False
     )
     op.create_table(
+        "acknowledgements",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_acknowledgements_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_acknowledgements_lead_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("business_id", "email", name=op.f("pk_acknowledgements")),
+    )
+    op.create_index(
+        op.f("ix_acknowledgements_lead_id"), "acknowledgements", ["lead_id"], unique=False
+    )
+    op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("lead_id", sa.Uuid(), nullable=False),
@@ -307,8 +449,11 @@ def upgrade() -> None:
             sa.Enum("scheduled", "dismissed", name="bookingstatus", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("title", sa.Text(), nullable=True),
         sa.Column("notes", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("icalendar_sequence", sa.Integer(), nullable=False),
+        sa.Column("reminder_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("gcal_event_id", sa.Text(), nullable=True),
         sa.Column("gcal_member_id", sa.Uuid(), nullable=True),
         postgresql.ExcludeConstraint(
@@ -317,6 +462,9 @@ def upgrade() -> None:
             where=sa.text("status = 'scheduled'"),
             using="gist",
             name="ex_bookings_overlap",
+        ),
+        sa.CheckConstraint(
+            '"end" - start <= make_interval(mins => 720)', name=op.f("ck_bookings_max_duration")
         ),
         sa.CheckConstraint('start < "end"', name=op.f("ck_bookings_positive_duration")),
         sa.ForeignKeyConstraint(
@@ -331,6 +479,14 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_bookings_member_id_start"), "bookings", ["member_id", "start"], unique=False
     )
+    op.create_index(
+        op.f("ix_bookings_reminder_due_at"),
+        "bookings",
+        ["reminder_due_at"],
+        unique=False,
+        postgresql_where=sa.text("reminder_due_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_bookings_start_id"), "bookings", ["start", "id"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -356,10 +512,34 @@ def upgrade() -> None:
         ),
         sa.Column("read", sa.Boolean(), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("email_message_id", sa.Text(), nullable=True),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("sender_address", sa.Text(), nullable=True),
+        sa.Column("email_digest", sa.Text(), nullable=True),
+        sa.Column("is_automatic", sa.Boolean(), nullable=False),
+        sa.Column("full_text", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["members.id"], name=op.f("fk_messages_author_id"), ondelete="SET NULL"
+        ),
         sa.ForeignKeyConstraint(
             ["lead_id"], ["leads.id"], name=op.f("fk_messages_lead_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "lead_id", "email_digest", name=op.f("uq_messages_lead_id_email_digest")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_author_id_sent_at"), "messages", ["author_id", "sent_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_messages_body"),
+        "messages",
+        ["body"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"body": "gin_trgm_ops"},
     )
     op.create_index(
         op.f("ix_messages_lead_id_sent_at_id"),
@@ -407,6 +587,27 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT done"),
     )
     op.create_table(
+        "scheduling_links",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_scheduling_links_lead_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_scheduling_links_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_scheduling_links")),
+    )
+    op.create_index(
+        op.f("ix_scheduling_links_lead_id"), "scheduling_links", ["lead_id"], unique=False
+    )
+    op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("lead_id", sa.Uuid(), nullable=False),
@@ -428,6 +629,108 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_attachments_lead_id"), "attachments", ["lead_id"], unique=False)
     op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
+    op.create_table(
+        "booking_management_links",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"],
+            ["bookings.id"],
+            name=op.f("fk_booking_management_links_booking_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_booking_management_links")),
+    )
+    op.create_index(
+        op.f("ix_booking_management_links_booking_id"),
+        "booking_management_links",
+        ["booking_id"],
+        unique=False,
+    )
+    op.create_table(
+        "calendar_syncs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["booking_id"],
+            ["bookings.id"],
+            name=op.f("fk_calendar_syncs_booking_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_calendar_syncs_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_syncs")),
+        sa.UniqueConstraint(
+            "booking_id", "member_id", name=op.f("uq_calendar_syncs_booking_id_member_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_calendar_syncs_member_id"), "calendar_syncs", ["member_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_calendar_syncs_next_attempt_at"),
+        "calendar_syncs",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("has_unread_reply", sa.Boolean(), nullable=False),
+        sa.Column("unread_email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_conversations_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["last_message_id"],
+            ["messages.id"],
+            name=op.f("fk_conversations_last_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_conversations_lead_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("lead_id", name=op.f("uq_conversations_lead_id")),
+    )
+    op.create_index(
+        op.f("ix_conversations_business_id_last_message_at_id"),
+        "conversations",
+        ["business_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversations_last_message_id"), "conversations", ["last_message_id"], unique=False
+    )
+    op.create_index(
+        "ix_conversations_unread",
+        "conversations",
+        ["business_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("has_unread_reply"),
+    )
+    op.create_index(
+        op.f("ix_conversations_unread_email_due_at"),
+        "conversations",
+        ["unread_email_due_at"],
+        unique=False,
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -524,9 +827,39 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("attachment_id", name=op.f("pk_attachment_contents")),
     )
+    op.create_table(
+        "notification_receipts",
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("installation_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["installation_id"],
+            ["devices.installation_id"],
+            name=op.f("fk_notification_receipts_installation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_notification_receipts_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "notification_id", "installation_id", name=op.f("pk_notification_receipts")
+        ),
+    )
+    op.create_index(
+        op.f("ix_notification_receipts_installation_id"),
+        "notification_receipts",
+        ["installation_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_notification_receipts_installation_id"), table_name="notification_receipts"
+    )
+    op.drop_table("notification_receipts")
     op.drop_table("attachment_contents")
     op.drop_index(op.f("ix_outgoing_emails_next_attempt_at"), table_name="outgoing_emails")
     op.drop_index(op.f("ix_outgoing_emails_message_id"), table_name="outgoing_emails")
@@ -536,9 +869,29 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_lead_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_booking_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_conversations_unread_email_due_at"), table_name="conversations")
+    op.drop_index(
+        "ix_conversations_unread",
+        table_name="conversations",
+        postgresql_where=sa.text("has_unread_reply"),
+    )
+    op.drop_index(op.f("ix_conversations_last_message_id"), table_name="conversations")
+    op.drop_index(
+        op.f("ix_conversations_business_id_last_message_at_id"), table_name="conversations"
+    )
+    op.drop_table("conversations")
+    op.drop_index(op.f("ix_calendar_syncs_next_attempt_at"), table_name="calendar_syncs")
+    op.drop_index(op.f("ix_calendar_syncs_member_id"), table_name="calendar_syncs")
+    op.drop_table("calendar_syncs")
+    op.drop_index(
+        op.f("ix_booking_management_links_booking_id"), table_name="booking_management_links"
+    )
+    op.drop_table("booking_management_links")
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_lead_id"), table_name="attachments")
     op.drop_table("attachments")
+    op.drop_index(op.f("ix_scheduling_links_lead_id"), table_name="scheduling_links")
+    op.drop_table("scheduling_links")
     op.drop_index("uq_reminders_open", table_name="reminders", postgresql_where=sa.text("NOT done"))
     op.drop_index(
         op.f("ix_reminders_member_id_due_at"),
@@ -553,10 +906,25 @@ def downgrade() -> None:
     )
     op.drop_table("reminders")
     op.drop_index(op.f("ix_messages_lead_id_sent_at_id"), table_name="messages")
+    op.drop_index(
+        op.f("ix_messages_body"),
+        table_name="messages",
+        postgresql_using="gin",
+        postgresql_ops={"body": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_messages_author_id_sent_at"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_bookings_start_id"), table_name="bookings")
+    op.drop_index(
+        op.f("ix_bookings_reminder_due_at"),
+        table_name="bookings",
+        postgresql_where=sa.text("reminder_due_at IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_bookings_member_id_start"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_lead_id"), table_name="bookings")
     op.drop_table("bookings")
+    op.drop_index(op.f("ix_acknowledgements_lead_id"), table_name="acknowledgements")
+    op.drop_table("acknowledgements")
     op.drop_index(op.f("ix_time_off_member_id_end"), table_name="time_off")
     op.drop_table("time_off")
     op.drop_index(
@@ -565,18 +933,44 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+    op.drop_index(op.f("ix_leads_first_response_reminder_due_at"), table_name="leads")
     op.drop_index(
-        "ix_leads_pipeline",
+        op.f("ix_leads_business_id_stage_created_at_id"),
         table_name="leads",
         postgresql_where=sa.text("deleted_at IS NULL AND archived_at IS NULL"),
     )
-    op.drop_index(op.f("ix_leads_first_response_reminder_due_at"), table_name="leads")
+    op.drop_index(op.f("ix_leads_business_id_email"), table_name="leads")
+    op.drop_index(
+        op.f("ix_leads_business_id_deleted_at_id"),
+        table_name="leads",
+        postgresql_where="deleted_at IS NOT NULL",
+    )
     op.drop_index(op.f("ix_leads_business_id_created_at_id"), table_name="leads")
-    op.drop_index(op.f("ix_leads_assignee_id"), table_name="leads")
+    op.drop_index(
+        op.f("ix_leads_business_id_archived_at_id"),
+        table_name="leads",
+        postgresql_where="archived_at IS NOT NULL",
+    )
+    op.drop_index(
+        op.f("ix_leads_assignee_id_stage_created_at_id"),
+        table_name="leads",
+        postgresql_where=sa.text("deleted_at IS NULL AND archived_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_leads_assignee_id_created_at_id"), table_name="leads")
     op.drop_table("leads")
+    op.drop_index(op.f("ix_devices_session_id"), table_name="devices")
+    op.drop_table("devices")
+    op.drop_index(
+        op.f("ix_calendar_connections_next_refresh_at"), table_name="calendar_connections"
+    )
+    op.drop_table("calendar_connections")
+    op.drop_table("calendar_authorizations")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_store_purchases_next_refresh_at"), table_name="store_purchases")
+    op.drop_index(op.f("ix_store_purchases_business_id"), table_name="store_purchases")
+    op.drop_table("store_purchases")
     op.drop_index(op.f("ix_message_templates_business_id"), table_name="message_templates")
     op.drop_table("message_templates")
     op.drop_index(op.f("ix_members_email"), table_name="members")
@@ -585,6 +979,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_form_fields_business_id"), table_name="form_fields")
     op.drop_table("form_fields")
     op.drop_table("users")
+    op.drop_table("retired_slugs")
     op.drop_index(op.f("ix_email_tokens_email"), table_name="email_tokens")
     op.drop_table("email_tokens")
     op.drop_table("businesses")
