@@ -1,0 +1,53 @@
+"""Converts an untrusted photo to an upright, downscaled JPEG without metadata."""
+
+from io import BytesIO
+
+from gevent import get_hub
+from pi_heif import register_heif_opener
+from PIL import Image, ImageOps
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "HEIF")
+MAX_EDGE_PIXELS = 2048
+# Bounds the memory of one decode to about 200 MB. A 48-megapixel phone photo fits.
+MAX_DECODED_PIXEL_COUNT = 52_000_000
+JPEG_QUALITY = 82
+
+register_heif_opener()
+
+
+class InvalidImageError(Exception):
+    pass
+
+
+def normalize_image(data: bytes) -> bytes:
+    """Return `data` as image/jpeg, or raise InvalidImageError."""
+    # Decoding takes up to seconds. On a native thread it does not block the worker's greenlets.
+    jpeg: bytes | None = get_hub().threadpool.apply(_convert_to_jpeg, (data,))
+    if jpeg is None:
+        raise InvalidImageError(
+            f"data must be one of {ACCEPTED_FORMATS}, of at most {MAX_DECODED_PIXEL_COUNT} pixels"
+        )
+    return jpeg
+
+
+def _convert_to_jpeg(data: bytes) -> bytes | None:
+    try:
+        with Image.open(BytesIO(data), formats=ACCEPTED_FORMATS) as image:
+            # Lets the JPEG decoder skip resolution that the thumbnail would discard.
+            image.draft("RGB", (MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
+            if image.width * image.height > MAX_DECODED_PIXEL_COUNT:
+                return None
+            image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
+            return _encode_pixels(ImageOps.exif_transpose(image).convert("RGBA"))
+    # Pillow's decoders and libheif have no common exception class for corrupt input.
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError, Image.DecompressionBombError):
+        return None
+
+
+def _encode_pixels(image: Image.Image) -> bytes:
+    """Copy the pixels to a white canvas, which drops transparency and all metadata."""
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(image, mask=image)
+    output = BytesIO()
+    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()

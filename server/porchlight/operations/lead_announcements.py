@@ -1,0 +1,60 @@
+"""Tells the owner and the customer that a quote request has arrived."""
+
+from datetime import timedelta
+
+from sqlalchemy.dialects.postgresql import insert
+
+from porchlight.clock import get_current_time
+from porchlight.integrations.email_rendering import EmailBody
+from porchlight.integrations.events import EventType
+from porchlight.integrations.push import PushService
+from porchlight.models import Lead, NotificationKind, db
+from porchlight.models.acknowledgement import Acknowledgement
+from porchlight.operations.lead_details import list_lead_details
+from porchlight.operations.live_events import publish_lead_event
+from porchlight.operations.outbox import queue_customer_email, queue_member_email
+from porchlight.operations.recipients import notify_lead_recipient
+
+ACKNOWLEDGEMENT_INTERVAL = timedelta(days=1)
+
+
+def announce_new_lead(push: PushService, lead: Lead, *, photo_count: int) -> None:
+    title = f"New request from {lead.name}"
+    publish_lead_event(EventType.LEAD_CREATED, lead)
+    notify_lead_recipient(
+        push, lead, NotificationKind.NEW_LEAD, title=title, body=lead.summary or "Tap to reply."
+    )
+    _queue_new_lead_email(lead, title, photo_count)
+    if lead.email and lead.business.is_acknowledgement_enabled and _claim_acknowledgement(lead):
+        # The email holds nothing that the sender typed, so the form cannot relay spam.
+        queue_customer_email(lead, EmailBody(paragraphs=[lead.business.thank_you_text]))
+
+
+def _queue_new_lead_email(lead: Lead, subject: str, photo_count: int) -> None:
+    details = list_lead_details(lead)
+    if photo_count:
+        details.append(("Photos", f"{photo_count} in the app"))
+    queue_member_email(
+        lead.assignee,
+        lead,
+        subject=subject,
+        anonymous_subject="New request for a quote",
+        body=EmailBody(heading=subject, details=details),
+        reply_to=lead.email,
+    )
+
+
+def _claim_acknowledgement(lead: Lead) -> bool:
+    """Record an acknowledgement to lead.email, unless it got one in ACKNOWLEDGEMENT_INTERVAL."""
+    now = get_current_time()
+    statement = (
+        insert(Acknowledgement)
+        .values(business_id=lead.business_id, email=lead.email, lead_id=lead.id, sent_at=now)
+        .on_conflict_do_update(
+            index_elements=[Acknowledgement.business_id, Acknowledgement.email],
+            set_={"lead_id": lead.id, "sent_at": now},
+            where=Acknowledgement.sent_at <= now - ACKNOWLEDGEMENT_INTERVAL,
+        )
+        .returning(Acknowledgement.lead_id)
+    )
+    return db.session.scalar(statement) is not None
