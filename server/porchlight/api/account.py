@@ -1,8 +1,13 @@
 from flask import Blueprint
 
+from porchlight.api.common.auth_rate_limits import (
+    limit_credential_changes_per_user,
+    limit_links_per_user,
+)
 from porchlight.api.common.authentication import get_current_session
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.schemas.account import AccountResponse
+from porchlight.operations import account
+from porchlight.schemas.account import AccountResponse, ChangeEmailRequest, ChangePasswordRequest
 
 blueprint = Blueprint("account", __name__)
 
@@ -16,3 +21,29 @@ def get_account() -> AccountResponse:
     return AccountResponse.model_validate(
         {"user": user, "member": user.member, "business": business}
     )
+
+
+@blueprint.put("/me/password")
+@define_endpoint()
+@limit_credential_changes_per_user
+def change_password(json: ChangePasswordRequest) -> None:
+    """Set the password, and revoke the other sessions and unused links."""
+    account.change_password(
+        get_current_session(), json.password, current_password=json.current_password
+    )
+
+
+@blueprint.put("/me/email")
+@define_endpoint()
+@limit_credential_changes_per_user
+def change_email(json: ChangeEmailRequest) -> None:
+    """Set an unverified email address, and revoke the other sessions and unused links."""
+    account.change_email(get_current_session(), json.email, current_password=json.current_password)
+
+
+@blueprint.post("/me/email/verification")
+@define_endpoint()
+@limit_links_per_user
+def resend_verification_email() -> None:
+    """Email a new verification link, unless the address is verified."""
+    account.resend_verification_email(get_current_session().user)

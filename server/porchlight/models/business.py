@@ -64,3 +64,11 @@ class Business(Base):
     @property
     def pro_expires_at(self) -> datetime | None:
         return self.subscription.expires_at
+
+
+class RetiredSlug(Base):
+    """A deleted business's slug. Reusing it would send that business's customers to another."""
+
+    __tablename__ = "retired_slugs"
+
+    slug: Mapped[str] = mapped_column(primary_key=True)

@@ -13,6 +13,7 @@ if TYPE_CHECKING:
 class TokenPurpose(StrEnum):
     MAGIC_LINK = "magic_link"
     VERIFICATION = "verification"
+    ACCOUNT_DELETION = "account_deletion"
 
 
 class User(Base):

@@ -45,3 +45,8 @@ def revoke_sessions(user: User, *conditions: ColumnElement[bool]) -> None:
     db.session.execute(delete(UserSession).where(UserSession.user_id == user.id, *conditions))
     if user.member is not None:
         publish_event([user.member.id], LiveEvent(type=EventType.SESSION_REVOKED))
+
+
+def delete_expired_sessions() -> None:
+    cutoff_time = get_current_time() - SESSION_LIFETIME
+    db.session.execute(delete(UserSession).where(UserSession.last_used_at <= cutoff_time))

@@ -1,17 +1,30 @@
 from flask import g, request
 
-from porchlight.errors import ForbiddenError
+from porchlight.errors import ForbiddenError, UnauthenticatedError
 from porchlight.models import Member, UserSession
 from porchlight.operations.sessions import authenticate_token
+
+
+def get_bearer_token() -> str:
+    """Return the token in the Authorization header, or an empty string."""
+    token = request.authorization.token if request.authorization else None
+    return token or ""
 
 
 def get_current_session() -> UserSession:
     """Authenticate the request's bearer token, once per request."""
     if "user_session" not in g:
-        token = request.authorization.token if request.authorization else None
-        g.user_session = authenticate_token(token or "")
+        g.user_session = authenticate_token(get_bearer_token())
     session: UserSession = g.user_session
     return session
+
+
+def get_optional_session() -> UserSession | None:
+    """Return None when the bearer token is missing, expired or revoked."""
+    try:
+        return get_current_session()
+    except UnauthenticatedError:
+        return None
 
 
 def get_current_member() -> Member:

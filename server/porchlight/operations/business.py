@@ -1,0 +1,48 @@
+from porchlight.errors import ConflictError
+from porchlight.models import Business, Member, MemberStatus, Role, Subscription, User, db
+from porchlight.operations.form_fields import build_default_form_fields
+from porchlight.operations.live_events import publish_account_updated
+from porchlight.operations.message_templates import add_default_message_templates
+from porchlight.operations.permissions import require_owner
+from porchlight.operations.slugs import allocate_slug
+from porchlight.operations.users import lock_user
+from porchlight.schemas.business import CreateBusinessRequest, UpdateBusinessRequest
+
+
+def create_business(user: User, request: CreateBusinessRequest) -> Business:
+    """Create a business on the free plan, with `user` as its owner."""
+    lock_user(user)
+    if user.member is not None:
+        raise ConflictError("You already belong to a business.", code="already_member")
+
+    business = Business(
+        name=request.name,
+        slug=allocate_slug(request.name),
+        timezone=request.timezone,
+        slot_minutes=request.slot_minutes,
+        subscription=Subscription(),
+        form_fields=build_default_form_fields(),
+    )
+    owner = Member(
+        business=business,
+        user=user,
+        name=request.owner_name,
+        email=user.email,
+        role=Role.OWNER,
+        status=MemberStatus.ACTIVE,
+        hours=request.hours.model_dump(),
+    )
+    db.session.add(owner)
+    add_default_message_templates(business)
+    db.session.commit()
+    return business
+
+
+def update_business(member: Member, request: UpdateBusinessRequest) -> Business:
+    require_owner(member)
+    business = member.business
+    for name, value in request.model_dump(exclude_unset=True).items():
+        setattr(business, name, value)
+    publish_account_updated(business.id)
+    db.session.commit()
+    return business
