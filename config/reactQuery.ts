@@ -1,5 +1,6 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
+import { PERSISTED_QUERY_KEYS } from '@/config/queryPersistence';
 import { isTransientError } from '@/services/api/apiError';
 import { showErrorToast } from '@/utils/feedback';
 
@@ -15,7 +16,7 @@ declare module '@tanstack/react-query' {
 const MAX_QUERY_RETRY_COUNT = 1;
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: 30_000,
@@ -31,4 +32,10 @@ export function createQueryClient(): QueryClient {
       },
     }),
   });
+
+  // A query that is garbage collected also disappears from the persisted cache.
+  for (const queryKey of PERSISTED_QUERY_KEYS) {
+    queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
+  }
+  return queryClient;
 }

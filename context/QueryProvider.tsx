@@ -1,14 +1,18 @@
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 
+import { createPersistOptions } from '@/config/queryPersistence';
 import { createQueryClient } from '@/config/reactQuery';
+import { monitorReachability } from '@/services/serverReachability';
 
 export function QueryProvider({ children }: PropsWithChildren) {
   const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(createPersistOptions);
 
-  useEffect(() => () => queryClient.clear(), [queryClient]);
+  useEffect(() => monitorReachability(), []);
 
   useEffect(
     () => NetInfo.addEventListener((state) => onlineManager.setOnline(state.isConnected !== false)),
@@ -22,5 +26,9 @@ export function QueryProvider({ children }: PropsWithChildren) {
     return () => subscription.remove();
   }, []);
 
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
 }

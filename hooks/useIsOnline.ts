@@ -1,6 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+import { isServerReachable, subscribeToReachability } from '@/services/serverReachability';
+
+/** Returns whether the device has a network and the server answers. */
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  const hasNetwork = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  const isReachable = useSyncExternalStore(subscribeToReachability, isServerReachable);
+  return hasNetwork && isReachable;
 }

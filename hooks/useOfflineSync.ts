@@ -1,1 +1,5 @@
-export function useOfflineSync(): void {}
+import { useQueueReplay } from '@/hooks/useQueueReplay';
+
+export function useOfflineSync(): void {
+  useQueueReplay();
+}

@@ -15,6 +15,10 @@ export function setSessionToken(token: string | null): void {
   authorizationHeader = token && `Bearer ${token}`;
 }
 
+export function isCurrentSessionToken(token: string): boolean {
+  return authorizationHeader === `Bearer ${token}`;
+}
+
 export function subscribeToSessionExpiry(listener: () => void): () => void {
   sessionExpiryListeners.add(listener);
   return () => sessionExpiryListeners.delete(listener);

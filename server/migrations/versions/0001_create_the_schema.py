@@ -41,7 +41,12 @@ def upgrade() -> None:
         sa.Column(
             "purpose",
             sa.Enum(
-                "magic_link", "verification", name="tokenpurpose", native_enum=False, length=32
+                "magic_link",
+                "verification",
+                "account_deletion",
+                name="tokenpurpose",
+                native_enum=False,
+                length=32,
             ),
             nullable=False,
         ),

@@ -21,6 +21,7 @@ class Notification(Base):
     __tablename__ = "notifications"
     __table_args__ = (Index(None, "member_id", "created_at"),)
 
+    # A reminder's notification has the reminder's id, by which the app matches its local copy.
     id: Mapped[PrimaryKey]
     member_id: Mapped[MemberId]
     lead_id: Mapped[LeadId] = mapped_column(index=True)
@@ -31,3 +32,28 @@ class Notification(Base):
     title: Mapped[str]
     body: Mapped[str]
     created_at: Mapped[CreationTime]
+
+
+class Device(Base):
+    """An app installation. Its registration is deleted with the session that made it."""
+
+    __tablename__ = "devices"
+
+    installation_id: Mapped[UUID] = mapped_column(primary_key=True)
+    session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("user_sessions.id", ondelete="CASCADE"), index=True
+    )
+    registered_at: Mapped[CreationTime]
+
+
+class NotificationReceipt(Base):
+    """Records that a device has received a notification."""
+
+    __tablename__ = "notification_receipts"
+
+    notification_id: Mapped[UUID] = mapped_column(
+        ForeignKey("notifications.id", ondelete="CASCADE"), primary_key=True
+    )
+    installation_id: Mapped[UUID] = mapped_column(
+        ForeignKey("devices.installation_id", ondelete="CASCADE"), primary_key=True, index=True
+    )
