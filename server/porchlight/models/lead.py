@@ -1,28 +1,29 @@
 import secrets
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from typing import TYPE_CHECKING, TypedDict
 from uuid import UUID
 
-from sqlalchemy import Computed, Index, UniqueConstraint, text
+from sqlalchemy import ColumnElement, Computed, Index, UniqueConstraint, func, literal_column, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from porchlight.clock import get_current_time
+from porchlight.formatting import format_day
 from porchlight.models.base import Base, BusinessId, CreationTime, MemberId, PrimaryKey
 from porchlight.models.business import Business
+from porchlight.models.form_field import FieldType
 from porchlight.models.member import Member
 
 if TYPE_CHECKING:
     from porchlight.models.reminder import Reminder
 
 MAX_SUMMARY_LENGTH = 160
-# Name, email, address and phone digits, in lower case and without diacritics.
-SEARCH_TEXT_SQL = (
-    "lower(regexp_replace(normalize("
+IS_IN_PIPELINE = text("deleted_at IS NULL AND archived_at IS NULL")
+# Name, email and address, followed by the digits of the phone number without its extension.
+CONTACT_TEXT_SQL = (
     "name || ' ' || coalesce(email, '') || ' ' || coalesce(address, '') || ' ' || "
-    "regexp_replace(coalesce(phone, ''), '[^0-9]', '', 'g')"
-    r", NFKD), '[\u0300-\u036f]', '', 'g'))"
+    "regexp_replace(coalesce(phone, ''), '[a-z#].*|[^0-9]', '', 'gi')"
 )
 
 
@@ -58,19 +59,31 @@ def generate_reply_token() -> str:
     return secrets.token_hex(16)
 
 
+def format_answer_value(answer: Answer) -> str:
+    if answer["type"] == FieldType.DATE:
+        return format_day(date.fromisoformat(answer["value"]))
+    return answer["value"]
+
+
+def normalize_search_text(value: ColumnElement[str] | str) -> ColumnElement[str]:
+    """Return the SQL expression for `value` in lower case, without diacritics or apostrophes."""
+    decomposed = func.lower(func.normalize(value, text("NFKD")))
+    unmarked = func.regexp_replace(decomposed, "[\u0300-\u036f'’]", "", "g")
+    # These letters have no Unicode decomposition.
+    return func.replace(func.translate(unmarked, "øłđ\u0131", "oldi"), "ß", "ss")
+
+
 class Lead(Base):
     __tablename__ = "leads"
     __table_args__ = (
         UniqueConstraint("business_id", "submission_digest"),
         Index(None, "business_id", "created_at", "id"),
-        Index(
-            "ix_leads_pipeline",
-            "business_id",
-            "stage",
-            "created_at",
-            "id",
-            postgresql_where=text("deleted_at IS NULL AND archived_at IS NULL"),
-        ),
+        Index(None, "assignee_id", "created_at", "id"),
+        Index(None, "business_id", "email"),
+        Index(None, "business_id", "stage", "created_at", "id", postgresql_where=IS_IN_PIPELINE),
+        Index(None, "assignee_id", "stage", "created_at", "id", postgresql_where=IS_IN_PIPELINE),
+        Index(None, "business_id", "archived_at", "id", postgresql_where="archived_at IS NOT NULL"),
+        Index(None, "business_id", "deleted_at", "id", postgresql_where="deleted_at IS NOT NULL"),
         Index(
             None,
             "search_text",
@@ -81,14 +94,15 @@ class Lead(Base):
 
     id: Mapped[PrimaryKey]
     business_id: Mapped[BusinessId]
-    assignee_id: Mapped[MemberId] = mapped_column(index=True)
+    assignee_id: Mapped[MemberId]
     name: Mapped[str]
     email: Mapped[str | None]
     phone: Mapped[str | None]
     address: Mapped[str | None]
     notes: Mapped[str] = mapped_column(default="")
     search_text: Mapped[str] = mapped_column(
-        Computed(SEARCH_TEXT_SQL, persisted=True), deferred=True
+        Computed(normalize_search_text(literal_column(CONTACT_TEXT_SQL)), persisted=True),
+        deferred=True,
     )
 
     answers: Mapped[list[Answer]] = mapped_column(JSONB, default=list)
@@ -128,7 +142,16 @@ class Lead(Base):
         return self.name.split()[0]
 
     @property
+    def is_in_pipeline(self) -> bool:
+        return self.archived_at is None and self.deleted_at is None
+
+    @property
+    def job_answers(self) -> list[Answer]:
+        """The answers other than the one that filled `address`."""
+        return [answer for answer in self.answers if answer["value"] != self.address]
+
+    @property
     def summary(self) -> str:
-        """One line about the job: the answers other than the address, or else the notes."""
-        values = [answer["value"] for answer in self.answers if answer["value"] != self.address]
-        return (" · ".join(values) or self.notes)[:MAX_SUMMARY_LENGTH].replace("\n", " ")
+        """One line about the job: `job_answers`, or else the notes."""
+        description = " · ".join(map(format_answer_value, self.job_answers)) or self.notes
+        return description[:MAX_SUMMARY_LENGTH].replace("\n", " ")

@@ -18,12 +18,18 @@ def set_stage(lead: Lead, stage: Stage, actor: Member | None) -> None:
     lead.stage = stage
     lead.stage_changed_at = lead.updated_at = get_current_time()
     lead.stage_changed_by_id = actor.id if actor else None
+    lead.first_response_reminder_due_at = None
 
-    if stage is Stage.FOLLOWUP and lead.open_reminder is None:
+    if stage is Stage.FOLLOWUP and lead.is_in_pipeline and lead.open_reminder is None:
         _add_default_reminder(lead)
     if stage is Stage.BOOKED and lead.open_reminder and lead.open_reminder.is_default:
         clear_reminder(lead)
     publish_lead_event(EventType.LEAD_UPDATED, lead)
+
+
+def record_first_response(lead: Lead) -> None:
+    lead.first_response_at = lead.first_response_at or get_current_time()
+    lead.first_response_reminder_due_at = None
 
 
 def clear_reminder(lead: Lead) -> None:

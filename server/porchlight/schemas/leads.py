@@ -1,9 +1,58 @@
 from datetime import datetime
-from uuid import UUID
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from pydantic import MISSING, Field
 
 from porchlight.models import ArchiveReason, FieldType, LeadSource, Stage
-from porchlight.schemas.base import ResponseSchema
+from porchlight.schemas.base import PageQuery, RequestSchema, ResponseSchema
+from porchlight.schemas.field_types import (
+    BlankAsNone,
+    Instant,
+    Name,
+    Notes,
+    OptionalEmailAddress,
+    OptionalPhoneNumber,
+    SearchText,
+    SingleLine,
+)
 from porchlight.schemas.reminders import ReminderResponse
+
+# The public form fills the address from a custom field, which has the same limit.
+Address = Annotated[str, Field(max_length=2000), SingleLine]
+OptionalAddress = Annotated[Address | None, BlankAsNone]
+
+
+class LeadQuery(PageQuery):
+    stage: Stage | None = None
+    search: SearchText = Field(default="", description="A search includes archived leads.")
+    archived: bool = Field(default=False, description="List only archived leads.")
+    deleted: bool = Field(default=False, description="List only restorable leads. Owner only.")
+
+
+class CreateLeadRequest(RequestSchema):
+    id: UUID = Field(default_factory=uuid4, description="Repeating an id returns the first lead.")
+    name: Name
+    email: OptionalEmailAddress = None
+    phone: OptionalPhoneNumber = None
+    address: OptionalAddress = None
+    notes: Notes = ""
+
+
+class UpdateLeadRequest(RequestSchema):
+    name: Name | MISSING = MISSING
+    email: OptionalEmailAddress | MISSING = MISSING
+    phone: OptionalPhoneNumber | MISSING = MISSING
+    address: OptionalAddress | MISSING = MISSING
+    notes: Notes | MISSING = MISSING
+    stage: Stage | MISSING = MISSING
+    assignee_id: UUID | MISSING | None = Field(default=MISSING, description="Null is the owner.")
+    last_seen_updated_at: Instant | None = None
+
+
+class ArchiveLeadRequest(RequestSchema):
+    reason: ArchiveReason
+    dismiss_upcoming_bookings: bool = False
 
 
 class AnswerResponse(ResponseSchema):
@@ -38,3 +87,10 @@ class LeadResponse(ResponseSchema):
 class LeadPage(ResponseSchema):
     items: list[LeadResponse]
     next_cursor: str | None
+
+
+class LeadCountsResponse(ResponseSchema):
+    new: int
+    contacted: int
+    followup: int
+    booked: int

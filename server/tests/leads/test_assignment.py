@@ -1,0 +1,87 @@
+import pytest
+
+from porchlight.models import MemberStatus
+from tests.support.events import capture_events
+from tests.support.factories import LeadFactory, OwnerFactory, ReminderFactory, StaffFactory
+from tests.support.notifications import list_notification_titles
+from tests.support.plans import expire_pro
+from tests.support.smtp_sink import get_text_body
+
+
+def assign_lead(client, lead, assignee):
+    return client.patch(f"/leads/{lead.id}", json={"assigneeId": str(assignee.id)})
+
+
+def test_assigned_lead_becomes_visible_to_staff(owner_client, staff, staff_client, lead):
+    assign_lead(owner_client, lead, staff)
+
+    assert staff_client.get(f"/leads/{lead.id}").status_code == 200
+
+
+def test_reminder_follows_assignee(owner_client, staff, lead):
+    ReminderFactory(lead=lead)
+
+    response = assign_lead(owner_client, lead, staff)
+
+    assert response.json["openReminder"]["memberId"] == str(staff.id)
+
+
+def test_assignee_is_notified_once(owner_client, staff, lead):
+    assign_lead(owner_client, lead, staff)
+    assign_lead(owner_client, lead, staff)
+
+    assert list_notification_titles(staff) == ["Assigned to you: Priya Raman"]
+
+
+def test_assignee_is_emailed_the_contact_details(owner_client, staff, lead, smtp_sink):
+    assign_lead(owner_client, lead, staff)
+
+    [email] = smtp_sink.collect_emails("luis@example.com")
+    assert email["Subject"] == "Assigned to you: Priya Raman"
+    assert "priya@example.com" in get_text_body(email)
+
+
+def test_self_assignment_sends_no_notification(owner, owner_client, staff):
+    assign_lead(owner_client, LeadFactory(assignee=staff), owner)
+
+    assert list_notification_titles(owner) == []
+
+
+def test_read_only_assignee_is_not_notified(business, owner_client, staff, lead):
+    expire_pro(business)
+
+    assign_lead(owner_client, lead, staff)
+
+    assert list_notification_titles(staff) == []
+
+
+def test_previous_assignee_receives_event(owner, owner_client, staff):
+    lead = LeadFactory(assignee=staff)
+
+    with capture_events(staff) as events:
+        assign_lead(owner_client, lead, owner)
+
+    assert events == [{"type": "lead.updated", "leadId": str(lead.id)}]
+
+
+def test_null_assignee_returns_lead_to_owner(owner, owner_client, staff):
+    lead = LeadFactory(assignee=staff)
+
+    response = owner_client.patch(f"/leads/{lead.id}", json={"assigneeId": None})
+
+    assert response.json["assigneeId"] == str(owner.id)
+
+
+def test_staff_cannot_assign(owner, staff, staff_client):
+    assert assign_lead(staff_client, LeadFactory(assignee=staff), owner).status_code == 403
+
+
+@pytest.mark.parametrize("status", [MemberStatus.INVITED, MemberStatus.REMOVED])
+def test_refuses_inactive_assignee(business, owner_client, lead, status):
+    assignee = StaffFactory(business=business, status=status, user=None)
+
+    assert assign_lead(owner_client, lead, assignee).status_code == 422
+
+
+def test_refuses_assignee_from_another_business(owner_client, lead):
+    assert assign_lead(owner_client, lead, OwnerFactory()).status_code == 422
