@@ -1,9 +1,19 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import MISSING
+
 from porchlight.models import CalendarStatus, MemberStatus, Role
-from porchlight.schemas.base import ResponseSchema
+from porchlight.schemas.base import RequestSchema, ResponseSchema
+from porchlight.schemas.field_types import Name
 from porchlight.schemas.weekly_hours import WeeklyHours
+
+
+class UpdateMemberRequest(RequestSchema):
+    """An omitted field keeps its value."""
+
+    name: Name | MISSING = MISSING
+    hours: WeeklyHours | MISSING = MISSING
 
 
 class MemberResponse(ResponseSchema):

@@ -1,0 +1,33 @@
+from uuid import UUID
+
+from porchlight.errors import ConflictError
+from porchlight.models import Member, MemberStatus, db
+from porchlight.operations.assignment import reassign_leads_to_owner
+from porchlight.operations.calendar_connection import remove_calendar_connection
+from porchlight.operations.live_events import publish_account_updated
+from porchlight.operations.members import lock_visible_member
+from porchlight.operations.permissions import require_owner
+from porchlight.operations.sessions import revoke_sessions
+
+
+def remove_member(actor: Member, member_id: UUID) -> None:
+    """Remove an active staff member, or revoke the invitation of an invited one."""
+    member = lock_visible_member(actor, member_id)
+    require_owner(actor)
+    if member.is_owner:
+        raise ConflictError("The owner can't be removed from the business.")
+    deactivate_member(member)
+    db.session.commit()
+
+
+def deactivate_member(member: Member) -> None:
+    """End the access of staff `member`, whose row stays for their bookings. Does not commit."""
+    db.session.refresh(member, with_for_update={"key_share": True})
+    if member.user is not None:
+        revoke_sessions(member.user)
+    reassign_leads_to_owner(member)
+    remove_calendar_connection(member)
+    member.status = MemberStatus.REMOVED
+    member.user = None
+    member.invitation_token_hash = member.invitation_expires_at = None
+    publish_account_updated(member.business_id)
