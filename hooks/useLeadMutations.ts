@@ -1,8 +1,22 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { bookingQueryKeys, conversationQueryKeys, insightQueryKeys, leadQueryKeys, reminderQueryKeys, slotQueryKeys } from '@/hooks/queryKeys';
+import {
+  bookingQueryKeys,
+  conversationQueryKeys,
+  insightQueryKeys,
+  leadQueryKeys,
+  reminderQueryKeys,
+  slotQueryKeys,
+} from '@/hooks/queryKeys';
 import { useInvalidateQueries } from '@/hooks/useInvalidateQueries';
-import { archiveLead, createLead, deleteLead, restoreLead, unarchiveLead, updateLead } from '@/services/api/leads';
+import {
+  archiveLead,
+  createLead,
+  deleteLead,
+  restoreLead,
+  unarchiveLead,
+  updateLead,
+} from '@/services/api/leads';
 import type { ArchiveLeadRequest, Lead, UpdateLeadRequest } from '@/types/api';
 import { showSuccessToast } from '@/utils/feedback';
 
@@ -65,18 +79,12 @@ export function useUnarchiveLead() {
 }
 
 export function useRestoreLead() {
-  return useMutation({ mutationFn: restoreLead, onSuccess: useLeadSuccessHandler('Lead restored') });
+  return useMutation({
+    mutationFn: restoreLead,
+    onSuccess: useLeadSuccessHandler('Lead restored'),
+  });
 }
 
 export function useDeleteLead() {
-  const invalidateLeadQueries = useInvalidateLeadQueries();
-  const restoration = useRestoreLead();
-
-  return useMutation({
-    mutationFn: deleteLead,
-    onSuccess: (_result, leadId) => {
-      invalidateLeadQueries();
-      showSuccessToast('Lead deleted', { label: 'Undo', onPress: () => restoration.mutate(leadId) });
-    },
-  });
+  return useMutation({ mutationFn: deleteLead, onSuccess: useInvalidateLeadQueries() });
 }

@@ -1,6 +1,60 @@
-import { Screen } from '@/components/ui/Screen';
-import { StackHeader } from '@/components/ui/StackHeader';
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
-export function LeadSearchScreen() {
-  return <Screen header={<StackHeader title="LeadSearch" />} />;
+import { LeadSearchResults } from '@/components/lead/LeadSearchResults';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SearchField } from '@/components/ui/SearchField';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useMembership } from '@/context/MembershipContext';
+import type { RootScreenProps } from '@/navigation/types';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+export function LeadSearchScreen({ navigation }: RootScreenProps<'LeadSearch'>) {
+  const { isOwner } = useMembership();
+  const [inputText, setInputText] = useState('');
+  const [search] = useDebounce(inputText.trim(), SEARCH_DEBOUNCE_MS);
+
+  const header = (
+    <StackHeader title="Search leads">
+      <SearchField
+        autoFocus
+        placeholder="Name, email, phone or address"
+        value={inputText}
+        onChangeText={setInputText}
+      />
+    </StackHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      {search ? (
+        <LeadSearchResults search={search} />
+      ) : (
+        <ScrollContent>
+          <SectionHeading title="Not in your pipeline" />
+          <RowGroup>
+            <ListRow
+              icon="archive-outline"
+              title="Archived"
+              subtitle="Done, lost and spam. Search finds these too."
+              onPress={() => navigation.navigate('ArchivedLeads')}
+            />
+            {isOwner && (
+              <ListRow
+                icon="trash-outline"
+                title="Recently deleted"
+                subtitle="Restore a lead within 30 days."
+                onPress={() => navigation.navigate('DeletedLeads')}
+              />
+            )}
+          </RowGroup>
+        </ScrollContent>
+      )}
+    </Screen>
+  );
 }

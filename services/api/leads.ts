@@ -1,5 +1,13 @@
 import { httpClient } from '@/services/api/httpClient';
-import type { ArchiveLeadRequest, CreateLeadRequest, Lead, LeadCounts, LeadPage, LeadQuery, UpdateLeadRequest } from '@/types/api';
+import type {
+  ArchiveLeadRequest,
+  CreateLeadRequest,
+  Lead,
+  LeadCounts,
+  LeadPage,
+  LeadQuery,
+  UpdateLeadRequest,
+} from '@/types/api';
 
 export async function fetchLeads(query: LeadQuery): Promise<LeadPage> {
   return (await httpClient.get<LeadPage>('/leads', { params: query })).data;

@@ -25,3 +25,7 @@ export function buildLead(overrides: Partial<Lead> = {}): Lead {
     ...overrides,
   };
 }
+
+export function buildArchivedLead(): Lead {
+  return buildLead({ archivedAt: '2027-01-11T11:59:00Z', archiveReason: 'done' });
+}

@@ -3,7 +3,17 @@ from datetime import timedelta
 from pathlib import Path
 
 from porchlight.clock import get_current_time
-from porchlight.models import Answer, FieldType, Lead, LeadSource, Member, Reminder, Stage, db
+from porchlight.models import (
+    Answer,
+    ArchiveReason,
+    FieldType,
+    Lead,
+    LeadSource,
+    Member,
+    Reminder,
+    Stage,
+    db,
+)
 
 LEADS_FILE = Path(__file__).with_name("leads.csv")
 FIRST_RESPONSE_TIME = timedelta(minutes=14)
@@ -13,6 +23,7 @@ def add_leads(members: dict[str, Member]) -> dict[str, Lead]:
     """Add the open leads, and return them by first name."""
     with LEADS_FILE.open(encoding="utf-8") as leads_file:
         leads = [_add_lead(row, members[row["assignee"]]) for row in csv.DictReader(leads_file)]
+    _add_earlier_request(leads[0])
     db.session.flush()
     return {lead.first_name: lead for lead in leads}
 
@@ -44,3 +55,22 @@ def _add_lead(row: dict[str, str], assignee: Member) -> Lead:
         due_at = current_hour + timedelta(hours=int(row["reminder_hours"]))
         db.session.add(Reminder(lead=lead, member=assignee, due_at=due_at, is_sent=due_at <= now))
     return lead
+
+
+def _add_earlier_request(lead: Lead) -> None:
+    """Add a finished job for the customer of `lead`, who then shows as a returning customer."""
+    created_at = lead.created_at - timedelta(days=200)
+    db.session.add(
+        Lead(
+            business=lead.business,
+            assignee=lead.assignee,
+            name=lead.name,
+            phone=lead.phone,
+            notes="Oven and fridge, $90. Park behind the building.",
+            source=LeadSource.MANUAL,
+            stage=Stage.BOOKED,
+            created_at=created_at,
+            archived_at=created_at + timedelta(days=6),
+            archive_reason=ArchiveReason.DONE,
+        )
+    )

@@ -2,6 +2,7 @@
 
 from sqlalchemy import update
 
+from porchlight.clock import get_current_time
 from porchlight.integrations.email_rendering import EmailBody
 from porchlight.integrations.events import EventType, LiveEvent, publish_event
 from porchlight.integrations.push import PushService
@@ -20,6 +21,9 @@ def assign_lead(push: PushService, lead: Lead, assignee: Member, actor: Member) 
     lead.assignee = assignee
     if lead.open_reminder is not None:
         lead.open_reminder.member = assignee
+    if lead.first_response_reminder_due_at is not None:
+        # The periodic task recomputes a past due time, now from the working hours of `assignee`.
+        lead.first_response_reminder_due_at = get_current_time()
 
     event = LiveEvent(type=EventType.LEAD_UPDATED, lead_id=lead.id)
     publish_event({previous_assignee_id, *get_lead_viewer_ids(lead)}, event)

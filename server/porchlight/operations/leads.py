@@ -83,10 +83,7 @@ def _check_stage_conflict(
     if last_seen_updated_at is None or lead.stage_changed_at is None:
         return
     if lead.stage_changed_at > last_seen_updated_at and lead.stage_changed_by_id != member.id:
-        raise ConflictError(
-            f"Someone else moved {lead.name} in the meantime, so your change wasn't applied.",
-            code="stage_conflict",
-        )
+        raise ConflictError("Someone else changed the stage first.", code="stage_conflict")
 
 
 def _change_stage_manually(member: Member, lead: Lead, stage: Stage) -> None:

@@ -1,11 +1,16 @@
+from datetime import timedelta
+
 import pytest
 
+from porchlight.integrations.task_queue import TaskName
 from porchlight.models import MemberStatus
+from tests.support.clock import FROZEN_TIME
 from tests.support.events import capture_events
 from tests.support.factories import LeadFactory, OwnerFactory, ReminderFactory, StaffFactory
 from tests.support.notifications import list_notification_titles
 from tests.support.plans import expire_pro
 from tests.support.smtp_sink import get_text_body
+from tests.support.tasks import run_periodic_task
 
 
 def assign_lead(client, lead, assignee):
@@ -24,6 +29,17 @@ def test_reminder_follows_assignee(owner_client, staff, lead):
     response = assign_lead(owner_client, lead, staff)
 
     assert response.json["openReminder"]["memberId"] == str(staff.id)
+
+
+def test_first_response_reminder_uses_hours_of_new_assignee(owner, owner_client, staff, clock):
+    next_week = FROZEN_TIME + timedelta(days=7)
+    lead = LeadFactory(assignee=owner, name="Tom Okafor", first_response_reminder_due_at=next_week)
+    assign_lead(owner_client, lead, staff)
+
+    clock.shift(timedelta(hours=3))
+    run_periodic_task(TaskName.SEND_FIRST_RESPONSE_REMINDERS)
+
+    assert "Tom Okafor is waiting for a reply" in list_notification_titles(staff)
 
 
 def test_assignee_is_notified_once(owner_client, staff, lead):
