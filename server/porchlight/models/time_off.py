@@ -1,9 +1,10 @@
 from datetime import datetime
 
-from sqlalchemy import CheckConstraint, Index
-from sqlalchemy.orm import Mapped, relationship
+from sqlalchemy import CheckConstraint, Index, func, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from porchlight.models.base import Base, MemberId, PrimaryKey
+from porchlight.models.booking import Booking, BookingStatus
 from porchlight.models.member import Member
 
 
@@ -15,8 +16,20 @@ class TimeOff(Base):
     )
 
     id: Mapped[PrimaryKey]
-    member_id: Mapped[MemberId]
-    start: Mapped[datetime]
-    end: Mapped[datetime]
+    member_id: Mapped[MemberId] = mapped_column()
+    start: Mapped[datetime] = mapped_column()
+    end: Mapped[datetime] = mapped_column()
+    # The scheduled bookings that overlap this time off, which dismisses none of them.
+    booking_count: Mapped[int] = column_property(
+        select(func.count(Booking.id))
+        .where(
+            Booking.member_id == member_id,
+            Booking.status == BookingStatus.SCHEDULED,
+            Booking.start < end,
+            Booking.end > start,
+        )
+        .correlate_except(Booking)
+        .scalar_subquery()
+    )
 
     member: Mapped[Member] = relationship()
