@@ -1,17 +1,31 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
 
 import { formQueryKeys } from '@/hooks/queryKeys';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { fetchQuoteForm, replaceQuoteForm } from '@/services/api/form';
+import type { QuoteFormRequest } from '@/types/api';
 
 export function useQuoteForm() {
   return useQuery({ queryKey: formQueryKeys.all, queryFn: fetchQuoteForm });
 }
 
-export function useSaveQuoteForm({ isErrorShownInline = true } = {}) {
+export function useSaveQuoteForm(onSaved: () => void) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: replaceQuoteForm,
-    onSuccess: (quoteForm) => queryClient.setQueryData(formQueryKeys.all, quoteForm),
-    meta: { isErrorShownInline },
+    onSuccess: (quoteForm) => {
+      queryClient.setQueryData(formQueryKeys.all, quoteForm);
+      onSaved();
+    },
+    meta: { isErrorShownInline: true },
   });
+}
+
+/** Form state that holds the whole request, so the server's error paths match the inputs' names. */
+export function useQuoteFormDraft({ fields, thankYouText }: QuoteFormRequest, onSaved: () => void) {
+  const saveQuoteForm = useSaveQuoteForm(onSaved);
+  const form = useForm<QuoteFormRequest>({ defaultValues: { fields, thankYouText } });
+  const submitDraft = useFormSubmit(form, saveQuoteForm.mutateAsync);
+  return { control: form.control, submitDraft };
 }

@@ -8,3 +8,11 @@ export async function fetchQuoteForm(): Promise<QuoteForm> {
 export async function replaceQuoteForm(request: QuoteFormRequest): Promise<QuoteForm> {
   return (await httpClient.put<QuoteForm>('/form', request)).data;
 }
+
+export async function fetchQrCodePng(url: string): Promise<Uint8Array<ArrayBuffer>> {
+  const response = await httpClient.get<ArrayBuffer>('/form/qr-code', {
+    params: { url },
+    responseType: 'arraybuffer',
+  });
+  return new Uint8Array(response.data);
+}

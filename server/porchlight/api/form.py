@@ -1,7 +1,9 @@
-from flask import Blueprint, render_template
+from flask import Blueprint, Response, render_template, request
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
+from porchlight.errors import InvalidFieldsError
+from porchlight.integrations.qr_codes import render_qr_code_png
 from porchlight.models import Business
 from porchlight.operations import form_fields
 from porchlight.schemas.form import (
@@ -11,6 +13,8 @@ from porchlight.schemas.form import (
     QuoteFormResponse,
 )
 from porchlight.urls import build_public_url
+
+MAX_QR_URL_BYTES = 700
 
 blueprint = Blueprint("form", __name__)
 
@@ -29,6 +33,17 @@ def replace_form(json: QuoteFormRequest) -> QuoteFormResponse:
     member = get_current_member()
     form_fields.replace_form(member, json)
     return _build_form_response(member.business)
+
+
+@blueprint.get("/form/qr-code")
+def download_qr_code() -> Response:
+    """Download a print-size PNG for `url`, a link to the business's form or booking page."""
+    slug = get_current_member().business.slug
+    url = request.args.get("url", "")
+    form_urls = (build_public_url(f"/f/{slug}"), build_public_url(f"/b/{slug}"))
+    if not url.startswith(form_urls) or len(url.encode()) > MAX_QR_URL_BYTES:
+        raise InvalidFieldsError({"url": "Use a link to your own form."})
+    return Response(render_qr_code_png(url), mimetype="image/png")
 
 
 def _build_form_response(business: Business) -> QuoteFormResponse:

@@ -6,9 +6,9 @@ from gevent import get_hub
 from pi_heif import register_heif_opener
 from PIL import Image, ImageOps
 
-ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "HEIF")
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "HEIF", "AVIF")
 MAX_EDGE_PIXELS = 2048
-# Bounds the memory of one decode to about 200 MB. A 48-megapixel phone photo fits.
+# Bounds a decoded image to about 200 MB. A 48-megapixel phone photo fits.
 MAX_DECODED_PIXEL_COUNT = 52_000_000
 JPEG_QUALITY = 82
 
@@ -33,8 +33,6 @@ def normalize_image(data: bytes) -> bytes:
 def _convert_to_jpeg(data: bytes) -> bytes | None:
     try:
         with Image.open(BytesIO(data), formats=ACCEPTED_FORMATS) as image:
-            # Lets the JPEG decoder skip resolution that the thumbnail would discard.
-            image.draft("RGB", (MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
             if image.width * image.height > MAX_DECODED_PIXEL_COUNT:
                 return None
             image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))

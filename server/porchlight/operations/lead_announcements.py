@@ -8,8 +8,7 @@ from porchlight.clock import get_current_time
 from porchlight.integrations.email_rendering import EmailBody
 from porchlight.integrations.events import EventType
 from porchlight.integrations.push import PushService
-from porchlight.models import Lead, NotificationKind, db
-from porchlight.models.acknowledgement import Acknowledgement
+from porchlight.models import Acknowledgement, Lead, NotificationKind, db
 from porchlight.operations.lead_details import list_lead_details
 from porchlight.operations.live_events import publish_lead_event
 from porchlight.operations.outbox import queue_customer_email, queue_member_email

@@ -1,4 +1,4 @@
-from flask import Blueprint, Response
+from flask import Blueprint, Response, request
 
 from porchlight.models import LeadSource
 from porchlight.operations.public_business import get_business_by_slug
@@ -24,3 +24,11 @@ def show_quote_form(prefix: str, slug: str) -> Response:
 @blueprint.post(FORM_RULE, strict_slashes=False)
 def submit_quote_form(prefix: str, slug: str) -> Response:
     return handle_form_post(slug, VARIANTS_BY_PREFIX[prefix])
+
+
+@blueprint.after_request
+def allow_framing_embed_errors(response: Response) -> Response:
+    """Let an error page show inside the embed, where the default policy leaves a blank frame."""
+    if request.path.startswith("/embed/"):
+        response.headers.setdefault("Content-Security-Policy", "default-src 'self'")
+    return response
