@@ -11,7 +11,7 @@ from babel.dates import get_timezone_location
 from porchlight.formatting import format_timezone_name
 
 LOCALE = Locale("en", "US")
-UTC_KEY = "Etc/UTC"
+UNIVERSAL_KEYS = ("Etc/GMT", "Etc/UTC")
 
 
 @dataclass(frozen=True)
@@ -26,12 +26,12 @@ class Timezone:
 
 @cache
 def list_timezones() -> list[Timezone]:
-    """Return UTC and every zone that belongs to a country, ordered by city."""
+    """Return UTC, GMT and every zone that belongs to a country, ordered by city."""
     installed_keys = available_timezones()
     timezones = [
         _describe_timezone(key, installed_keys)
         for key in installed_keys
-        if key == UTC_KEY or _get_country_name(key)
+        if key in UNIVERSAL_KEYS or _get_country_name(key)
     ]
     return sorted(timezones, key=lambda timezone: timezone.city)
 

@@ -6,8 +6,13 @@ from porchlight.api.common.auth_rate_limits import (
 )
 from porchlight.api.common.authentication import get_current_session
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import account
-from porchlight.schemas.account import AccountResponse, ChangeEmailRequest, ChangePasswordRequest
+from porchlight.operations import account, account_deletion
+from porchlight.schemas.account import (
+    AccountResponse,
+    ChangeEmailRequest,
+    ChangePasswordRequest,
+    DeleteAccountRequest,
+)
 
 blueprint = Blueprint("account", __name__)
 
@@ -47,3 +52,10 @@ def change_email(json: ChangeEmailRequest) -> None:
 def resend_verification_email() -> None:
     """Email a new verification link, unless the address is verified."""
     account.resend_verification_email(get_current_session().user)
+
+
+@blueprint.post("/me/delete")
+@define_endpoint()
+def delete_account(json: DeleteAccountRequest) -> None:
+    """Delete the current user. An owner confirms with "DELETE", and the business is deleted too."""
+    account_deletion.delete_account(get_current_session().user, json.confirmation)

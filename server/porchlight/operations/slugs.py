@@ -3,8 +3,7 @@ from itertools import chain, count
 from slugify import slugify
 from sqlalchemy import func, select, union
 
-from porchlight.models import Business, db
-from porchlight.models.business import RetiredSlug
+from porchlight.models import Business, RetiredSlug, db
 
 MAX_BASE_SLUG_LENGTH = 40
 # For a name without letters or digits, such as one made of emoji.

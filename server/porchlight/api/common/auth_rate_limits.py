@@ -11,7 +11,7 @@ from porchlight.schemas.auth import EmailAddressRequest
 
 
 def _get_email_key() -> str:
-    return EmailAddressRequest.model_validate(request.form or request.get_json()).email
+    return EmailAddressRequest.model_validate(request.form.to_dict() or request.get_json()).email
 
 
 def _get_user_key() -> str:
