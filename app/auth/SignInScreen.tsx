@@ -1,12 +1,13 @@
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
-import { AppText } from '@/components/ui/AppText';
+import { AuthPrompt } from '@/components/auth/AuthPrompt';
+import { EmailField } from '@/components/auth/EmailField';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
-import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/constants/inputProps';
+import { PASSWORD_INPUT_PROPS } from '@/constants/inputProps';
 import { spacing } from '@/constants/theme';
 import { useSignIn } from '@/hooks/useAuthentication';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
@@ -24,14 +25,10 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
 
   return (
     <AuthLayout title="Welcome back" subtitle="Sign in to see who's asking for a quote.">
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         control={form.control}
         name="email"
         label="Email"
-        icon="mail-outline"
-        placeholder="you@example.com"
-        autoComplete="email"
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
@@ -59,25 +56,15 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         label="Email me a sign-in link"
         onPress={() => openMagicLink('signIn')}
       />
-      <View style={styles.signUpPrompt}>
-        <AppText color="textMuted">New here?</AppText>
-        <Button
-          variant="text"
-          label="Create an account"
-          onPress={() => navigation.navigate('SignUp')}
-        />
-      </View>
+      <AuthPrompt
+        question="New here?"
+        label="Create an account"
+        onPress={() => navigation.navigate('SignUp')}
+      />
     </AuthLayout>
   );
 }
 
 const styles = StyleSheet.create({
   forgotPassword: { alignSelf: 'flex-end', marginTop: -spacing.md, marginBottom: -spacing.xs },
-  signUpPrompt: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginTop: 'auto',
-  },
 });

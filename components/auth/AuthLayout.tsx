@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BackButton } from '@/components/ui/BackButton';
 import { HeaderFrame } from '@/components/ui/HeaderFrame';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { radius, sizes, spacing } from '@/constants/theme';
 
@@ -13,9 +14,11 @@ interface AuthLayoutProps extends PropsWithChildren {
   title: string;
   subtitle: string;
   hasBackButton?: boolean;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
 }
 
-export function AuthLayout({ title, subtitle, hasBackButton, children }: AuthLayoutProps) {
+export function AuthLayout({ title, subtitle, hasBackButton, footer, children }: AuthLayoutProps) {
   const header = (
     <HeaderFrame hasBorder={false}>{hasBackButton ? <BackButton /> : <Wordmark />}</HeaderFrame>
   );
@@ -31,6 +34,11 @@ export function AuthLayout({ title, subtitle, hasBackButton, children }: AuthLay
         </View>
         {children}
       </ScrollContent>
+      {footer && (
+        <ScreenFooter>
+          <View style={styles.footer}>{footer}</View>
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }
@@ -46,6 +54,7 @@ function Wordmark() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xl },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.sm },
   introduction: { gap: spacing.sm, marginTop: spacing.xl, marginBottom: spacing.lg },
   wordmark: {
     minHeight: sizes.touchTarget,

@@ -1,4 +1,4 @@
-import type { Account, Business, Member, User } from '@/types/api';
+import type { Account, Business, Member, Timezone, User } from '@/types/api';
 
 const FULL_DAY = [['09:00', '17:00']];
 
@@ -75,3 +75,27 @@ export function buildBusiness(overrides: Partial<Business> = {}): Business {
 export function buildAccount(overrides: Partial<Account> = {}): Account {
   return { user: buildUser(), member: buildOwner(), business: buildBusiness(), ...overrides };
 }
+
+export const TIME_ZONES: Timezone[] = [
+  {
+    key: 'Asia/Kolkata',
+    aliases: ['Asia/Calcutta'],
+    name: 'India Time',
+    city: 'Kolkata',
+    country: 'India',
+  },
+  {
+    key: 'America/New_York',
+    aliases: [],
+    name: 'Eastern Time',
+    city: 'New York',
+    country: 'United States',
+  },
+  {
+    key: 'America/Sao_Paulo',
+    aliases: [],
+    name: 'Brasilia Time',
+    city: 'São Paulo',
+    country: 'Brazil',
+  },
+];
