@@ -5,6 +5,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from porchlight.models.base import Base, LeadId, PrimaryKey
 
+IMAGE_CONTENT_TYPES = {"image/gif", "image/jpeg", "image/png", "image/webp"}
+
 
 class AttachmentContent(Base):
     __tablename__ = "attachment_contents"
@@ -26,9 +28,14 @@ class Attachment(Base):
     )
     order: Mapped[int]
     filename: Mapped[str]
+    # One of IMAGE_CONTENT_TYPES only if the data starts with the signature of that format.
     content_type: Mapped[str]
     size_bytes: Mapped[int]
 
     content: Mapped[AttachmentContent] = relationship(
         cascade="all, delete-orphan", passive_deletes=True
     )
+
+    @property
+    def is_image(self) -> bool:
+        return self.content_type in IMAGE_CONTENT_TYPES

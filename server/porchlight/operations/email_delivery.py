@@ -9,10 +9,16 @@ from sqlalchemy import Select, select
 from porchlight.clock import get_current_time
 from porchlight.crypto import decrypt_text
 from porchlight.integrations.email_rendering import Email, render_email
+from porchlight.integrations.push import PushService
 from porchlight.integrations.smtp import DeliveryError, send_message
 from porchlight.integrations.task_queue import TaskName, enqueue_task
 from porchlight.models import OutgoingEmail, db
 from porchlight.operations.backoff import compute_retry_delay
+from porchlight.operations.message_status import (
+    FailureReason,
+    mark_message_failed,
+    mark_message_sent,
+)
 from porchlight.settings import get_settings
 
 # A member's message fails early, so that they can phone the customer instead.
@@ -23,7 +29,7 @@ ENQUEUE_BATCH_SIZE = 500
 logger = logging.getLogger(__name__)
 
 
-def send_email(outgoing_email_id: UUID) -> None:
+def send_email(push: PushService, outgoing_email_id: UUID) -> None:
     """Attempt one delivery, unless the email is already sent, being sent or not yet due."""
     outgoing_email = db.session.scalar(
         _select_due_emails()
@@ -38,8 +44,10 @@ def send_email(outgoing_email_id: UUID) -> None:
         send_message(get_settings().smtp_url, render_email(email))
     except DeliveryError as error:
         logger.warning("Delivery failed for outgoing_email_id=%s: %s", outgoing_email_id, error)
-        _record_failure(outgoing_email, error)
+        _record_failure(push, outgoing_email, error)
     else:
+        if outgoing_email.message:
+            mark_message_sent(outgoing_email.message)
         db.session.delete(outgoing_email)
     db.session.commit()
 
@@ -56,10 +64,13 @@ def _select_due_emails() -> Select[OutgoingEmail]:
     return select(OutgoingEmail).where(OutgoingEmail.next_attempt_at <= get_current_time())
 
 
-def _record_failure(outgoing_email: OutgoingEmail, error: DeliveryError) -> None:
+def _record_failure(push: PushService, outgoing_email: OutgoingEmail, error: DeliveryError) -> None:
     now = get_current_time()
     retry_period = MESSAGE_RETRY_PERIOD if outgoing_email.message else AUTOMATIC_EMAIL_RETRY_PERIOD
     if error.is_permanent or now - outgoing_email.created_at >= retry_period:
+        if outgoing_email.message:
+            reason = FailureReason.REFUSED if error.is_permanent else FailureReason.UNREACHABLE
+            mark_message_failed(push, outgoing_email.message, reason)
         db.session.delete(outgoing_email)
         return
     outgoing_email.attempt_count += 1

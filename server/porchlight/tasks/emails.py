@@ -4,11 +4,12 @@ from celery import shared_task
 
 from porchlight.integrations.task_queue import TaskName
 from porchlight.operations import email_delivery
+from porchlight.services import get_services
 
 
 @shared_task(name=TaskName.SEND_EMAIL)
 def send_email(outgoing_email_id: UUID) -> None:
-    email_delivery.send_email(outgoing_email_id)
+    email_delivery.send_email(get_services().push, outgoing_email_id)
 
 
 @shared_task(name=TaskName.ENQUEUE_PENDING_EMAILS)

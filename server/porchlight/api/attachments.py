@@ -1,0 +1,25 @@
+from io import BytesIO
+from uuid import UUID
+
+from flask import Blueprint, Response, send_file
+
+from porchlight.api.common.authentication import get_current_member
+from porchlight.operations.attachments import get_visible_attachment
+
+blueprint = Blueprint("attachments", __name__)
+
+
+@blueprint.get("/attachments/<uuid:attachment_id>")
+def download_attachment(attachment_id: UUID) -> Response:
+    """Download an attachment. Only an image keeps its type, so HTML and SVG never run."""
+    attachment = get_visible_attachment(get_current_member(), attachment_id)
+    response = send_file(
+        BytesIO(attachment.content.data),
+        mimetype=attachment.content_type if attachment.is_image else "application/octet-stream",
+        as_attachment=True,
+        download_name=attachment.filename,
+        max_age=0,
+    )
+    response.headers["Cache-Control"] = "private, no-store"
+    response.headers["Content-Security-Policy"] = "default-src 'none'; sandbox"
+    return response

@@ -1,0 +1,27 @@
+from uuid import UUID
+
+from porchlight.schemas.base import PageQuery, ResponseSchema
+from porchlight.schemas.field_types import SearchText
+from porchlight.schemas.leads import LeadResponse
+from porchlight.schemas.messages import MessageSummaryResponse
+
+
+class ConversationQuery(PageQuery):
+    is_unread: bool = False
+    search: SearchText = ""
+
+
+class ConversationResponse(ResponseSchema):
+    id: UUID
+    lead: LeadResponse
+    last_message: MessageSummaryResponse
+    is_unread: bool
+
+
+class ConversationPage(ResponseSchema):
+    items: list[ConversationResponse]
+    next_cursor: str | None
+
+
+class UnreadCountResponse(ResponseSchema):
+    count: int
