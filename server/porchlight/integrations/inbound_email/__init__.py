@@ -1,0 +1,1 @@
+"""Reads the emails that customers and their mail servers send to a reply address."""
