@@ -20,6 +20,7 @@ DEMO_BOOKINGS = [
     DemoBooking("Grace", 0, "09:00", 60, "Weekly clean"),
     DemoBooking("Noah", 0, "11:00", 120, "Key is under the mat"),
     DemoBooking("Owen", 0, "12:00", 120, "Walk-through"),
+    DemoBooking("Noah", 1, "13:00", 90, "Windows and oven"),
     DemoBooking("Owen", 3, "09:00", 240, "Bring the tall ladder"),
     DemoBooking("Grace", 7, "09:00", 60, "Weekly clean"),
     DemoBooking("Grace", 14, "09:00", 60, "Weekly clean"),

@@ -1,6 +1,8 @@
 import pytest
 
 from porchlight.models import MemberStatus
+from porchlight.operations.booking_cancellation import cancel_booking
+from porchlight.services import get_services
 from tests.bookings.support import list_local_times, post_booking, post_reschedule
 from tests.support.events import capture_events
 from tests.support.factories import BookingFactory, update_row
@@ -45,11 +47,13 @@ def test_own_booking_shows_the_contact_of_an_unassigned_lead(staff_client, lead,
 
     customer = staff_client.get(f"/bookings/{staff_booking.id}").json["lead"]
 
-    assert [customer["name"], customer["phone"], customer["address"]] == [
-        "Priya Raman",
-        "555 010 0142",
-        "41 Birch Avenue",
-    ]
+    assert customer == {
+        "name": "Priya Raman",
+        "phone": "555 010 0142",
+        "address": "41 Birch Avenue",
+        "hasEmail": True,
+        "assigneeId": str(lead.assignee_id),
+    }
 
 
 @pytest.mark.parametrize(
@@ -85,6 +89,13 @@ def test_member_is_notified_of_a_dismissal(owner_client, staff, staff_booking):
     owner_client.post(f"/bookings/{staff_booking.id}/dismiss")
 
     assert list_notification_titles(staff) == ["Booking canceled"]
+
+
+def test_member_and_assignee_are_notified_when_the_customer_cancels(owner, staff, staff_booking):
+    cancel_booking(get_services().push, staff_booking, actor=None)
+
+    assert list_notification_titles(staff) == ["Booking canceled"]
+    assert list_notification_titles(owner) == ["Booking canceled"]
 
 
 def test_previous_member_is_notified_of_a_member_change(owner_client, owner, staff, staff_booking):

@@ -1,0 +1,32 @@
+import { ListRow } from '@/components/ui/ListRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { BookingCustomer } from '@/utils/bookingText';
+import { getFirstName } from '@/utils/text';
+
+interface EmailCustomerRowProps {
+  customer: BookingCustomer;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function EmailCustomerRow({ customer, ...switchProps }: EmailCustomerRowProps) {
+  const firstName = getFirstName(customer.name);
+  if (!customer.hasEmail) {
+    return (
+      <ListRow
+        icon="chatbox-ellipses-outline"
+        tone="warning"
+        title={`${firstName} has no email address`}
+        subtitle="You can send a text afterwards."
+      />
+    );
+  }
+  return (
+    <SwitchRow
+      {...switchProps}
+      icon="mail-outline"
+      title={`Email ${firstName}`}
+      subtitle="With a file for their calendar."
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { differenceInMinutes } from 'date-fns';
+import { useState } from 'react';
+
+import { EmailCustomerRow } from '@/components/booking/EmailCustomerRow';
+import { SlotPickerLayout } from '@/components/booking/SlotPickerLayout';
+import { TextCustomerSheet } from '@/components/booking/TextCustomerSheet';
+import { Banner } from '@/components/ui/Banner';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useMembership } from '@/context/MembershipContext';
+import { useRescheduleBooking } from '@/hooks/useBookingMutations';
+import { useProGate } from '@/hooks/useProGate';
+import { useSlotSelection, type SelectedTime } from '@/hooks/useSlotSelection';
+import { useToday } from '@/hooks/useToday';
+import type { Booking } from '@/types/api';
+import {
+  describeCustomerNotice,
+  formatBookingStart,
+  formatDayAndRange,
+  needsManualNotice,
+} from '@/utils/bookingText';
+import { playErrorHaptic, playSuccessHaptic, showSuccessToast } from '@/utils/feedback';
+import { getLocalDate } from '@/utils/localDates';
+
+export function RescheduleForm({ booking }: { booking: Booking }) {
+  const navigation = useNavigation();
+  const { member, business } = useMembership();
+  const today = useToday();
+  const runOnPro = useProGate('reschedule');
+  const rescheduling = useRescheduleBooking(booking.id);
+  const [shouldEmailCustomer, setShouldEmailCustomer] = useState(true);
+  const bookedDate = getLocalDate(booking.start, business.timezone);
+  const selection = useSlotSelection(
+    {
+      memberId: booking.member.status === 'active' ? booking.memberId : member.id,
+      durationMinutes: differenceInMinutes(booking.end, booking.start),
+      date: bookedDate >= today ? bookedDate : undefined,
+    },
+    booking.id,
+  );
+
+  function submitMove(time: SelectedTime) {
+    const { memberId, durationMinutes } = selection;
+    rescheduling.mutate(
+      { ...time, memberId, durationMinutes, shouldEmailCustomer },
+      { onSuccess: finishMove, onError: playErrorHaptic },
+    );
+  }
+
+  function finishMove(movedBooking: Booking) {
+    playSuccessHaptic();
+    showSuccessToast(`Moved to ${formatBookingStart(movedBooking, business.timezone)}`);
+    if (!needsManualNotice(movedBooking)) navigation.goBack();
+  }
+
+  return (
+    <SlotPickerLayout
+      title={`Reschedule ${booking.lead.name}`}
+      summary={
+        <Banner
+          tone="primary"
+          icon="calendar-outline"
+          message={`Currently ${formatDayAndRange(booking, business.timezone)}`}
+        />
+      }
+      selection={selection}
+      mutation={rescheduling}
+      actionLabel="Move to"
+      caption={describeCustomerNotice(booking.lead, shouldEmailCustomer)}
+      onSubmit={(time) => runOnPro(() => submitMove(time))}
+    >
+      <RowGroup>
+        <EmailCustomerRow
+          customer={booking.lead}
+          value={shouldEmailCustomer}
+          onChange={setShouldEmailCustomer}
+        />
+      </RowGroup>
+      {rescheduling.data && needsManualNotice(rescheduling.data) && (
+        <TextCustomerSheet booking={rescheduling.data} change="moved" onClose={navigation.goBack} />
+      )}
+    </SlotPickerLayout>
+  );
+}
