@@ -4,7 +4,7 @@ from io import BytesIO
 
 from gevent import get_hub
 from pi_heif import register_heif_opener
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "HEIF", "AVIF")
 MAX_EDGE_PIXELS = 2048
@@ -36,16 +36,19 @@ def _convert_to_jpeg(data: bytes) -> bytes | None:
             if image.width * image.height > MAX_DECODED_PIXEL_COUNT:
                 return None
             image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
-            return _encode_pixels(ImageOps.exif_transpose(image).convert("RGBA"))
-    # Pillow's decoders and libheif have no common exception class for corrupt input.
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError, Image.DecompressionBombError):
+            output = BytesIO()
+            _copy_upright(image).save(output, "JPEG", quality=JPEG_QUALITY)
+            return output.getvalue()
+    # Corrupt input raises OSError, ValueError, IndexError, struct.error and others.
+    except Exception:
         return None
 
 
-def _encode_pixels(image: Image.Image) -> bytes:
+def _copy_upright(image: Image.Image) -> Image.Image:
     """Copy the pixels to a white canvas, which drops transparency and all metadata."""
+    pixels = image.convert("RGBA")
     canvas = Image.new("RGB", image.size, "white")
-    canvas.paste(image, mask=image)
-    output = BytesIO()
-    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()
+    canvas.paste(pixels, mask=pixels)
+    # Transposing `image` itself would rewrite its EXIF block, which fails on one malformed tag.
+    canvas.getexif()[ExifTags.Base.Orientation] = image.getexif().get(ExifTags.Base.Orientation)
+    return ImageOps.exif_transpose(canvas)

@@ -47,6 +47,17 @@ def test_photo_is_rotated_upright():
     assert open_normalized_image(encode_image((60, 40), exif=exif)).size == (40, 60)
 
 
+def test_photo_with_a_malformed_exif_tag_is_rotated_upright():
+    exif = build_exif(ExifTags.Base.Orientation, ROTATE_90_ORIENTATION)
+    exif[ExifTags.Base.Artist] = "text"
+    # Renumbering the tag puts text where XResolution needs a fraction.
+    malformed_exif = exif.tobytes().replace(
+        ExifTags.Base.Artist.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
+    )
+
+    assert open_normalized_image(encode_image((60, 40), exif=malformed_exif)).size == (40, 60)
+
+
 def test_metadata_is_removed():
     exif = build_exif(ExifTags.Base.Artist, "private")
     photo = encode_image(exif=exif, comment="private", xmp=b"private")
