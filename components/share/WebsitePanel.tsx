@@ -16,7 +16,7 @@ export function WebsitePanel({ embedSnippet }: { embedSnippet: string }) {
       <HeroCard style={styles.hero}>
         <EmbedIllustration />
         <AppText variant="displaySmall" color="onHero" align="center" style={styles.title}>
-          Your form, on your site
+          On your website
         </AppText>
         <AppText variant="caption" color="onHeroMuted" align="center">
           In your site builder, add an "Embed" or "Custom HTML" block and paste in this code.

@@ -20,7 +20,7 @@ blueprint = Blueprint("submissions", __name__)
 @blueprint.before_request
 def dispatch_form_post() -> Response | None:
     """Answer an HTML form's post with a page. Any other body reaches the JSON route below."""
-    if request.view_args and request.mimetype in FORM_MIMETYPES:
+    if request.method == "POST" and request.view_args and request.mimetype in FORM_MIMETYPES:
         return handle_form_post(request.view_args["slug"])
     return None
 
