@@ -1,9 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useMembership } from '@/context/MembershipContext';
-import { memberQueryKeys } from '@/hooks/queryKeys';
-import { fetchMembers } from '@/services/api/members';
-import type { Member } from '@/types/api';
+import {
+  accountQueryKeys,
+  bookingQueryKeys,
+  conversationQueryKeys,
+  leadQueryKeys,
+  memberQueryKeys,
+  reminderQueryKeys,
+  slotQueryKeys,
+} from '@/hooks/queryKeys';
+import { useInvalidateQueries } from '@/hooks/useInvalidateQueries';
+import { fetchMembers, removeMember, updateMember } from '@/services/api/members';
+import type { Member, UpdateMemberRequest } from '@/types/api';
 
 export function useMembers() {
   return useQuery({ queryKey: memberQueryKeys.all, queryFn: fetchMembers });
@@ -14,4 +23,27 @@ export function useActiveMembers(): Member[] {
   const { member } = useMembership();
   const members = useMembers().data ?? [member];
   return members.filter(({ status }) => status === 'active');
+}
+
+export function useUpdateMember(memberId: string) {
+  return useMutation({
+    mutationFn: (request: UpdateMemberRequest) => updateMember(memberId, request),
+    onSuccess: useInvalidateQueries(memberQueryKeys.all, accountQueryKeys.all, slotQueryKeys.all),
+    meta: { isErrorShownInline: true },
+  });
+}
+
+/** Removes an active member, or revokes the invitation of an invited one. */
+export function useRemoveMember() {
+  return useMutation({
+    mutationFn: removeMember,
+    onSuccess: useInvalidateQueries(
+      memberQueryKeys.all,
+      leadQueryKeys.all,
+      reminderQueryKeys.all,
+      conversationQueryKeys.all,
+      bookingQueryKeys.all,
+    ),
+    meta: { isErrorShownInline: true },
+  });
 }

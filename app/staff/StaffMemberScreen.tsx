@@ -1,6 +1,100 @@
-import { Screen } from '@/components/ui/Screen';
-import { StackHeader } from '@/components/ui/StackHeader';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
-export function StaffMemberScreen() {
-  return <Screen header={<StackHeader title="StaffMember" />} />;
+import { MemberNameSheet } from '@/components/staff/MemberNameSheet';
+import { MemberProfile } from '@/components/staff/MemberProfile';
+import { RemoveMemberSheet } from '@/components/staff/RemoveMemberSheet';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useMembers } from '@/hooks/useMembers';
+import type { RootScreenProps } from '@/navigation/types';
+import type { CalendarStatus, Member } from '@/types/api';
+import { formatWeeklyHours } from '@/utils/weeklyHours';
+
+const CALENDAR_STATUS_LABELS: Record<CalendarStatus, string> = {
+  connected: 'Connected',
+  disconnected: 'Not connected',
+  reconnect_required: 'Needs reconnecting',
+};
+
+export function StaffMemberScreen({ route }: RootScreenProps<'StaffMember'>) {
+  const query = useMembers();
+  const member = query.data?.find(({ id }) => id === route.params.memberId);
+
+  return (
+    <Screen header={<StackHeader title="Team member" />}>
+      <QueryContent query={query}>
+        {() => (
+          <ScrollContent onRefresh={query.refetch}>
+            {member ? (
+              <MemberDetails member={member} />
+            ) : (
+              <EmptyState
+                icon="person-outline"
+                title="Not on your team"
+                message="This person has left or was removed."
+              />
+            )}
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function MemberDetails({ member }: { member: Member }) {
+  const navigation = useNavigation();
+  const [openSheet, setOpenSheet] = useState<'name' | 'removal' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <>
+      <MemberProfile member={member} />
+      <RowGroup>
+        <ListRow
+          icon="person-outline"
+          title="Name"
+          subtitle={member.name}
+          onPress={() => setOpenSheet('name')}
+        />
+        <ListRow
+          icon="time-outline"
+          title="Working hours"
+          subtitle={formatWeeklyHours(member.hours)}
+          onPress={() => navigation.navigate('WorkingHours', { memberId: member.id })}
+        />
+        <ListRow
+          icon="airplane-outline"
+          title="Time off"
+          subtitle="Days and hours that can't be booked"
+          onPress={() => navigation.navigate('TimeOff', { memberId: member.id })}
+        />
+        <ListRow
+          icon="calendar-outline"
+          title="Google Calendar"
+          subtitle={CALENDAR_STATUS_LABELS[member.calendarStatus]}
+        />
+      </RowGroup>
+      {member.role === 'staff' && (
+        <RowGroup>
+          <ListRow
+            icon="person-remove-outline"
+            tone="danger"
+            title="Remove from team"
+            hasChevron={false}
+            onPress={() => setOpenSheet('removal')}
+          />
+        </RowGroup>
+      )}
+      {openSheet === 'name' && <MemberNameSheet member={member} onClose={closeSheet} />}
+      {openSheet === 'removal' && (
+        <RemoveMemberSheet member={member} onRemoved={navigation.goBack} onClose={closeSheet} />
+      )}
+    </>
+  );
 }
