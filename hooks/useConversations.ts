@@ -1,3 +1,35 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { conversationQueryKeys, messageQueryKeys } from '@/hooks/queryKeys';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { fetchConversations, fetchUnreadCount } from '@/services/api/conversations';
+import { fetchMessages } from '@/services/api/messages';
+import type { ConversationQuery } from '@/types/api';
+
+export type ConversationFilters = Pick<ConversationQuery, 'isUnread' | 'search'>;
+
+export function getConversationListOptions(filters: ConversationFilters) {
+  return {
+    queryKey: conversationQueryKeys.list(filters),
+    fetchPage: (cursor?: string) => fetchConversations({ ...filters, cursor }),
+  };
+}
+
+export function getThreadOptions(leadId: string) {
+  return {
+    queryKey: messageQueryKeys.thread(leadId),
+    fetchPage: (cursor?: string) => fetchMessages(leadId, cursor),
+  };
+}
+
+export function useConversations(filters: ConversationFilters) {
+  return usePagedQuery({
+    ...getConversationListOptions(filters),
+    placeholderData: filters.search ? keepPreviousData : undefined,
+  });
+}
+
 export function useUnreadCount(): number {
-  return 0;
+  const queryKey = conversationQueryKeys.unreadCount();
+  return useQuery({ queryKey, queryFn: fetchUnreadCount }).data ?? 0;
 }

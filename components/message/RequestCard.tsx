@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AttachmentList } from '@/components/attachment/AttachmentList';
+import { AppText } from '@/components/ui/AppText';
+import { radius, spacing, type Theme } from '@/constants/theme';
+import { useTimeZone } from '@/context/MembershipContext';
+import { useStyles } from '@/context/ThemeContext';
+import { useRequestPhotos } from '@/hooks/useRequestPhotos';
+import type { Answer, Lead } from '@/types/api';
+import { formatClockTime, formatLocalDate } from '@/utils/dateFormats';
+import { joinDetails } from '@/utils/text';
+
+/** What the customer asked for, shown as the start of the conversation. */
+export function RequestCard({ lead }: { lead: Lead }) {
+  const styles = useStyles(createStyles);
+  const time = formatClockTime(lead.createdAt, useTimeZone());
+  const photos = useRequestPhotos(lead.id).data ?? [];
+  const isManual = lead.source === 'manual';
+  const details = isManual ? lead.notes : joinDetails(...lead.answers.map(formatAnswer));
+
+  return (
+    <View style={styles.card}>
+      <AppText variant="label" color="primary">
+        {joinDetails(isManual ? 'Added by hand' : 'Quote request', time)}
+      </AppText>
+      <AppText selectable color={details ? 'text' : 'textSecondary'}>
+        {details || 'No details about the job yet.'}
+      </AppText>
+      {photos.length > 0 && <AttachmentList attachments={photos} />}
+    </View>
+  );
+}
+
+function formatAnswer({ type, value }: Answer): string {
+  return type === 'date' ? formatLocalDate(value) : value;
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    card: {
+      gap: spacing.sm,
+      marginTop: spacing.md,
+      padding: spacing.lg,
+      borderRadius: radius.card,
+      backgroundColor: colors.primaryTint,
+    },
+  });
