@@ -45,6 +45,7 @@ test.describe('working a lead', () => {
   });
 
   test('a deleted lead is restored from Recently deleted', async ({ page }) => {
+    // Delete asks for confirmation until the lead's bookings have loaded.
     await page.waitForLoadState('networkidle');
     await chooseMenuAction(page, 'Delete');
     await expect(page.getByRole('tab', { name: 'New, 0' })).toBeVisible();

@@ -1,25 +1,18 @@
-import { LeadCard } from '@/components/lead/LeadCard';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
+import { FilteredLeadList } from '@/components/lead/FilteredLeadList';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { useLeads } from '@/hooks/useLeadQueries';
+
+const EMPTY_STATE: EmptyStateProps = {
+  icon: 'archive-outline',
+  title: 'Nothing archived',
+  message: "When a job is done or lost, archive it from the lead's menu.",
+};
 
 export function ArchivedLeadsScreen() {
-  const leadsQuery = useLeads({ archived: true });
   return (
     <Screen header={<StackHeader title="Archived" />}>
-      <PagedList
-        query={leadsQuery}
-        renderItem={(lead) => <LeadCard lead={lead} isStatusShown />}
-        emptyState={
-          <EmptyState
-            icon="archive-outline"
-            title="Nothing archived"
-            message="When a job is done or lost, archive its lead from the lead's menu to keep your pipeline tidy."
-          />
-        }
-      />
+      <FilteredLeadList filters={{ archived: true }} emptyState={EMPTY_STATE} />
     </Screen>
   );
 }

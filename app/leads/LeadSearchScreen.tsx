@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
-import { LeadSearchResults } from '@/components/lead/LeadSearchResults';
+import { FilteredLeadList } from '@/components/lead/FilteredLeadList';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -13,6 +14,11 @@ import { useMembership } from '@/context/MembershipContext';
 import type { RootScreenProps } from '@/navigation/types';
 
 const SEARCH_DEBOUNCE_MS = 250;
+const NO_MATCH_STATE: EmptyStateProps = {
+  icon: 'search-outline',
+  title: 'No matching leads',
+  message: 'Try part of a name, or the last digits of a phone number.',
+};
 
 export function LeadSearchScreen({ navigation }: RootScreenProps<'LeadSearch'>) {
   const { isOwner } = useMembership();
@@ -33,7 +39,7 @@ export function LeadSearchScreen({ navigation }: RootScreenProps<'LeadSearch'>) 
   return (
     <Screen header={header}>
       {search ? (
-        <LeadSearchResults search={search} />
+        <FilteredLeadList filters={{ search }} emptyState={NO_MATCH_STATE} />
       ) : (
         <ScrollContent>
           <SectionHeading title="Not in your pipeline" />

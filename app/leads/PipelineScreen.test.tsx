@@ -104,6 +104,14 @@ describe('lead card', () => {
     expect(await screen.findByText(/^Waiting/)).toHaveTextContent('Waiting 3 h');
   });
 
+  test('shows a date for a lead older than 30 days', async () => {
+    mockLeads(buildLead({ createdAt: '2026-11-03T15:00:00Z' }));
+
+    await renderApp();
+
+    expect(await screen.findByText('Nov 3, 2026')).toBeOnTheScreen();
+  });
+
   test('names an assignee other than the current member', async () => {
     mockLeads(buildLead({ assigneeId: 'staff-1' }));
 

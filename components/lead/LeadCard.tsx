@@ -11,7 +11,6 @@ import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { formatAge } from '@/utils/dateFormats';
 
 export function LeadCard({ lead, ...badgeProps }: Omit<LeadBadgesProps, 'now'>) {
   const navigation = useNavigation();
@@ -23,7 +22,7 @@ export function LeadCard({ lead, ...badgeProps }: Omit<LeadBadgesProps, 'now'>) 
   return (
     <Card style={styles.card}>
       <AppPressable hitSlop={spacing.sm} onPress={openLead} style={styles.summary}>
-        <LeadSummary lead={lead} timeLabel={formatAge(lead.createdAt, now)} />
+        <LeadSummary lead={lead} now={now} />
       </AppPressable>
       <NoReplyBanner lead={lead} now={now} />
       <Divider />

@@ -142,6 +142,10 @@ class Lead(Base):
         return self.name.split()[0]
 
     @property
+    def has_email(self) -> bool:
+        return self.email is not None
+
+    @property
     def is_in_pipeline(self) -> bool:
         return self.archived_at is None and self.deleted_at is None
 
