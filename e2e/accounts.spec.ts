@@ -56,6 +56,7 @@ test('an emailed magic link signs the owner in', async ({ page, owner }) => {
   await requestMagicLink(page, 'Email me a sign-in link', owner.email);
 
   await openEmailedLink(page, owner.email, 'Sign in to Porchlight');
+  // The link verifies the address, which revokes the sign-up password and offers a new one.
   await clickButton(page, 'Not now');
 
   await expect(page.getByRole('heading', { name: 'Pipeline' })).toBeVisible();

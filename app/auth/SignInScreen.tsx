@@ -29,8 +29,6 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         control={form.control}
         name="email"
         label="Email"
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField

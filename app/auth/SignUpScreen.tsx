@@ -32,8 +32,6 @@ export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>) {
         control={form.control}
         name="email"
         label="Email"
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <NewPasswordField

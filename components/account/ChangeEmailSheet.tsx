@@ -38,7 +38,6 @@ export function ChangeEmailSheet({ user, onClose }: ChangeEmailSheetProps) {
         control={form.control}
         name="email"
         label="New email"
-        enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('currentPassword')}
       />
       <ReauthenticationField

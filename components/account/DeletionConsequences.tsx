@@ -46,7 +46,7 @@ export function DeletionConsequences({
           icon="exit-outline"
           tone="neutral"
           title={`You leave ${business.name}`}
-          subtitle="Your leads go back to the owner. Your bookings stay, for someone else to take."
+          subtitle="Your leads go back to the owner. Your bookings stay."
         />
       )}
     </RowGroup>

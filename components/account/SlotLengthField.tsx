@@ -6,7 +6,6 @@ const MAX_SLOT_MINUTES = 240;
 interface SlotLengthFieldProps {
   value: number;
   onChange: (slotMinutes: number) => void;
-  error?: string;
 }
 
 export function SlotLengthField(props: SlotLengthFieldProps) {

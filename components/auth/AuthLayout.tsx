@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BackButton } from '@/components/ui/BackButton';
@@ -9,6 +9,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { radius, sizes, spacing } from '@/constants/theme';
+
+const WIDE_GUTTER_MIN_WIDTH = 360;
 
 interface AuthLayoutProps extends PropsWithChildren {
   title: string;
@@ -19,13 +21,14 @@ interface AuthLayoutProps extends PropsWithChildren {
 }
 
 export function AuthLayout({ title, subtitle, hasBackButton, footer, children }: AuthLayoutProps) {
+  const extraGutter = useExtraGutter();
   const header = (
     <HeaderFrame hasBorder={false}>{hasBackButton ? <BackButton /> : <Wordmark />}</HeaderFrame>
   );
 
   return (
     <Screen header={header} background="surface">
-      <ScrollContent style={styles.content}>
+      <ScrollContent style={{ paddingHorizontal: spacing.lg + extraGutter }}>
         <View style={styles.introduction}>
           <AppText variant="display" role="heading">
             {title}
@@ -36,16 +39,22 @@ export function AuthLayout({ title, subtitle, hasBackButton, footer, children }:
       </ScrollContent>
       {footer && (
         <ScreenFooter>
-          <View style={styles.footer}>{footer}</View>
+          <View style={[styles.footer, { paddingHorizontal: extraGutter }]}>{footer}</View>
         </ScreenFooter>
       )}
     </Screen>
   );
 }
 
+/** Returns what is added to the standard gutter, which is 0 on a narrow screen. */
+function useExtraGutter(): number {
+  return useWindowDimensions().width < WIDE_GUTTER_MIN_WIDTH ? 0 : spacing.sm;
+}
+
 function Wordmark() {
+  const marginLeft = useExtraGutter();
   return (
-    <View style={styles.wordmark}>
+    <View style={[styles.wordmark, { marginLeft }]}>
       <Image source={require('@/assets/images/icon.png')} alt="" style={styles.logo} />
       <AppText variant="subtitle">Porchlight</AppText>
     </View>
@@ -53,8 +62,7 @@ function Wordmark() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.xl },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  footer: { gap: spacing.sm },
   introduction: { gap: spacing.sm, marginTop: spacing.xl, marginBottom: spacing.lg },
   wordmark: {
     minHeight: sizes.touchTarget,
@@ -62,7 +70,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     marginTop: spacing.md,
-    marginLeft: spacing.sm,
   },
   logo: { width: 40, height: 40, borderRadius: radius.control },
 });

@@ -11,6 +11,8 @@ export function EmailField<Values extends FieldValues>(props: FormTextFieldProps
       icon="mail-outline"
       placeholder="you@example.com"
       autoComplete="email"
+      enterKeyHint="next"
+      submitBehavior="submit"
       {...props}
     />
   );
