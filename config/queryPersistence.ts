@@ -5,6 +5,7 @@ import {
   partialMatchKey,
   type DehydratedState,
   type InfiniteData,
+  type Query,
   type QueryKey,
 } from '@tanstack/react-query';
 import type {
@@ -27,27 +28,34 @@ import {
   reminderQueryKeys,
   subscriptionQueryKeys,
 } from '@/hooks/queryKeys';
+import { hasErrorCode } from '@/services/api/apiError';
 
-/** Key prefixes in descending priority. Queries are stored in this order while they fit. */
-export const PERSISTED_QUERY_KEYS: QueryKey[] = [
+/** Key prefixes of the queries that are stored first, in this order. */
+const PRIORITY_QUERY_KEYS: QueryKey[] = [
   accountQueryKeys.all,
   memberQueryKeys.all,
-  subscriptionQueryKeys.all,
   leadQueryKeys.counts(),
+  bookingQueryKeys.list({ period: 'upcoming' }),
   leadQueryKeys.lists(),
-  bookingQueryKeys.all,
   conversationQueryKeys.all,
-  reminderQueryKeys.all,
+  reminderQueryKeys.list(),
   messageTemplateQueryKeys.all,
-  messageQueryKeys.all,
-  leadQueryKeys.all,
-  formQueryKeys.all,
-  insightQueryKeys.all,
 ];
 
-const STORAGE_KEY = 'query-cache';
+/** The most recently updated of the additional queries fill the remaining capacity. */
+export const PERSISTED_QUERY_KEYS: QueryKey[] = [
+  ...PRIORITY_QUERY_KEYS,
+  bookingQueryKeys.all,
+  formQueryKeys.all,
+  insightQueryKeys.all,
+  leadQueryKeys.all,
+  messageQueryKeys.all,
+  subscriptionQueryKeys.all,
+];
+
 // The cache is one AsyncStorage entry, and Android cannot read an entry above about 2 MB.
 const MAX_CACHE_BYTES = 1_500_000;
+const MAX_QUERY_COUNT = 300;
 const MAX_PAGE_COUNT = 3;
 // Equal to the lifetime of an unused session.
 const MAX_CACHE_AGE_MS = milliseconds({ days: 90 });
@@ -58,31 +66,32 @@ export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryCl
   return {
     persister: createAsyncStoragePersister({
       storage: AsyncStorage,
-      key: STORAGE_KEY,
+      key: 'query-cache',
       serialize: serializeCache,
     }),
     maxAge: MAX_CACHE_AGE_MS,
     // Another app version may expect other response shapes.
     buster: Constants.expoConfig?.version,
-    dehydrateOptions: {
-      // The default omits a query whose last refetch failed, although it still has data.
-      shouldDehydrateQuery: ({ queryKey, state }) =>
-        state.data !== undefined &&
-        getPriorityIndex(queryKey) >= 0 &&
-        !queryKey.some(hasSearchText),
-    },
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
   };
 }
 
-export function deletePersistedCache(): Promise<void> {
-  return AsyncStorage.removeItem(STORAGE_KEY);
+/** Unlike the library's default, this keeps the data of a query whose last refetch failed. */
+function shouldPersistQuery({ queryKey, state }: Query): boolean {
+  return (
+    state.data !== undefined &&
+    !hasErrorCode(state.error, 'not_found') &&
+    !queryKey.some(hasSearchText) &&
+    PERSISTED_QUERY_KEYS.some((prefix) => partialMatchKey(queryKey, prefix))
+  );
 }
 
 function serializeCache(client: PersistedClient): string {
+  const candidates = client.clientState.queries.map(prepareQuery).sort(comparePriority);
   const queries: StoredQuery[] = [];
   let remainingBytes = MAX_CACHE_BYTES;
 
-  for (const query of client.clientState.queries.map(prepareQuery).sort(comparePriority)) {
+  for (const query of candidates.slice(0, MAX_QUERY_COUNT)) {
     const byteCount = new TextEncoder().encode(JSON.stringify(query)).length;
     if (byteCount > remainingBytes) continue;
     queries.push(query);
@@ -112,7 +121,8 @@ function comparePriority(first: StoredQuery, second: StoredQuery): number {
 }
 
 function getPriorityIndex(queryKey: QueryKey): number {
-  return PERSISTED_QUERY_KEYS.findIndex((prefix) => partialMatchKey(queryKey, prefix));
+  const index = PRIORITY_QUERY_KEYS.findIndex((prefix) => partialMatchKey(queryKey, prefix));
+  return index === -1 ? PRIORITY_QUERY_KEYS.length : index;
 }
 
 function isPagedData(data: unknown): data is InfiniteData<unknown> {

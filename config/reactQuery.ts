@@ -1,7 +1,8 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 import { PERSISTED_QUERY_KEYS } from '@/config/queryPersistence';
-import { isTransientError } from '@/services/api/apiError';
+import { accountQueryKeys, memberQueryKeys, subscriptionQueryKeys } from '@/hooks/queryKeys';
+import { hasErrorCode, isTransientError } from '@/services/api/apiError';
 import { showErrorToast } from '@/utils/feedback';
 
 declare module '@tanstack/react-query' {
@@ -16,7 +17,7 @@ declare module '@tanstack/react-query' {
 const MAX_QUERY_RETRY_COUNT = 1;
 
 export function createQueryClient(): QueryClient {
-  const queryClient = new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: 30_000,
@@ -29,6 +30,7 @@ export function createQueryClient(): QueryClient {
     mutationCache: new MutationCache({
       onError: (error, _variables, _result, mutation) => {
         if (!mutation.meta?.isErrorShownInline) showErrorToast(error.message);
+        if (hasErrorCode(error, 'pro_required')) invalidatePlanQueries(queryClient);
       },
     }),
   });
@@ -38,4 +40,11 @@ export function createQueryClient(): QueryClient {
     queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
   }
   return queryClient;
+}
+
+/** No live event announces that Pro has expired, so a refused request is the first sign of it. */
+function invalidatePlanQueries(queryClient: QueryClient): void {
+  for (const queryKey of [accountQueryKeys.all, memberQueryKeys.all, subscriptionQueryKeys.all]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
 }

@@ -1,16 +1,24 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 
 import { createPersistOptions } from '@/config/queryPersistence';
 import { createQueryClient } from '@/config/reactQuery';
+import { useRequiredContext } from '@/context/useRequiredContext';
 import { monitorReachability } from '@/services/serverReachability';
+
+const ClearCacheContext = createContext<(() => Promise<void>) | null>(null);
 
 export function QueryProvider({ children }: PropsWithChildren) {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(createPersistOptions);
+
+  async function clearQueryCache() {
+    queryClient.removeQueries();
+    await persistOptions.persister.removeClient();
+  }
 
   useEffect(() => monitorReachability(), []);
 
@@ -20,6 +28,8 @@ export function QueryProvider({ children }: PropsWithChildren) {
   );
 
   useEffect(() => {
+    // iOS also mounts the app when it launches it for the background task.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (status) =>
       focusManager.setFocused(status === 'active'),
     );
@@ -28,7 +38,12 @@ export function QueryProvider({ children }: PropsWithChildren) {
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-      {children}
+      <ClearCacheContext value={clearQueryCache}>{children}</ClearCacheContext>
     </PersistQueryClientProvider>
   );
+}
+
+/** Returns a function that empties the cache in memory synchronously, then its persisted copy. */
+export function useClearQueryCache(): () => Promise<void> {
+  return useRequiredContext(ClearCacheContext, 'QueryProvider');
 }

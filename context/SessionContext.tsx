@@ -2,7 +2,7 @@ import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { createContext, useEffect, useEffectEvent, useState, type PropsWithChildren } from 'react';
 
-import { deletePersistedCache } from '@/config/queryPersistence';
+import { useClearQueryCache } from '@/context/QueryProvider';
 import { useServices } from '@/context/ServicesContext';
 import { useRequiredContext } from '@/context/useRequiredContext';
 import { accountQueryKeys } from '@/hooks/queryKeys';
@@ -26,6 +26,7 @@ const SessionContext = createContext<Session | null>(null);
 export function SessionProvider({ children }: PropsWithChildren) {
   const { tokenStorage, push } = useServices();
   const queryClient = useQueryClient();
+  const clearQueryCache = useClearQueryCache();
   const isRestoringCache = useIsRestoring();
   // undefined until the stored token has been read.
   const [token, setToken] = useState<string | null>();
@@ -33,12 +34,12 @@ export function SessionProvider({ children }: PropsWithChildren) {
   // The old token is deleted first and the new one saved last, so that an interruption never
   // leaves a stored token beside the cache of another user.
   async function replaceSession(nextToken: string | null) {
+    setSessionToken(null);
     await tokenStorage.deleteToken();
     await clearLocalNotifications(push);
-    queryClient.removeQueries();
     setSessionToken(nextToken);
     setToken(nextToken);
-    await deletePersistedCache();
+    await clearQueryCache();
     if (nextToken) await tokenStorage.saveToken(nextToken);
   }
 

@@ -40,17 +40,16 @@ function useReminderScheduling(): void {
   const { push } = useServices();
   const { isReadOnly } = useMembership().member;
   const { permission } = useNotificationPermission();
-  const { data: reminders, isFetchedAfterMount } = usePagedQuery({
-    queryKey: [...reminderQueryKeys.all, 'schedulable'],
+  const { data: reminders } = usePagedQuery({
+    queryKey: reminderQueryKeys.schedulable(),
     fetchPage: fetchSchedulableReminders,
   });
 
   useEffect(() => {
-    // Restored data can be older than the schedule, which the background task also updates.
-    if (!reminders || !isFetchedAfterMount || permission !== 'granted') return;
+    if (!reminders || permission !== 'granted') return;
     // The owner gets the reminders of read-only staff.
     void scheduleReminders(push, isReadOnly ? [] : reminders);
-  }, [isFetchedAfterMount, isReadOnly, permission, push, reminders]);
+  }, [isReadOnly, permission, push, reminders]);
 }
 
 function useNotificationTaps(): void {

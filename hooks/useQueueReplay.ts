@@ -8,12 +8,13 @@ import {
   leadQueryKeys,
   messageQueryKeys,
   reminderQueryKeys,
+  sendQueueQueryKeys,
 } from '@/hooks/queryKeys';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getCachedItems, type PagedData } from '@/hooks/usePagedQuery';
-import { getQueueQueryKey, useQueueEntries } from '@/hooks/useSendQueue';
+import { useQueueEntries } from '@/hooks/useSendQueue';
 import { replayQueue } from '@/services/queueReplay';
 import {
   isPendingEntry,
@@ -45,7 +46,7 @@ export function useQueueReplay(): void {
   useEffect(
     () =>
       subscribeToQueue((queueUserId, storedEntries) =>
-        queryClient.setQueryData(getQueueQueryKey(queueUserId), storedEntries),
+        queryClient.setQueryData(sendQueueQueryKeys.entries(queueUserId), storedEntries),
       ),
     [queryClient],
   );

@@ -8,7 +8,7 @@ import { playSuccessHaptic, showSuccessToast } from '@/utils/feedback';
 
 export function useReminders() {
   return usePagedQuery({
-    queryKey: reminderQueryKeys.all,
+    queryKey: reminderQueryKeys.list(),
     fetchPage: (cursor) => fetchReminders({ cursor }),
   });
 }

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { useMembership } from '@/context/MembershipContext';
 import { findCachedLead } from '@/hooks/leadCache';
+import { sendQueueQueryKeys } from '@/hooks/queryKeys';
 import {
   appendEntry,
   loadQueue,
@@ -13,17 +14,14 @@ import {
   type QueueEntry,
 } from '@/services/sendQueue';
 import type { Lead, Stage } from '@/types/api';
+import { showErrorToast } from '@/utils/feedback';
 
 const EMPTY_QUEUE: QueueEntry[] = [];
-
-export function getQueueQueryKey(userId: string | undefined) {
-  return ['sendQueue', userId] as const;
-}
 
 /** Returns the entries of `userId`, oldest first. */
 export function useQueueEntries(userId: string | undefined): QueueEntry[] {
   const { data } = useQuery({
-    queryKey: getQueueQueryKey(userId),
+    queryKey: sendQueueQueryKeys.entries(userId),
     queryFn: userId ? () => loadQueue(userId) : skipToken,
     networkMode: 'always',
     staleTime: Infinity,
@@ -57,9 +55,7 @@ export function useChangeStage(): (lead: Lead, stage: Stage) => Promise<void> {
 /** Returns the queued messages to every lead, oldest first. */
 export function useQueuedMessages() {
   const userId = useMembership().user.id;
-  const queuedMessages: QueuedMessage[] = useQueueEntries(userId).filter(
-    (entry) => entry.type === 'message',
-  );
+  const queuedMessages = useQueueEntries(userId).filter((entry) => entry.type === 'message');
 
   async function retryMessage(messageId: string) {
     const message = queuedMessages.find(({ id }) => id === messageId);
@@ -70,6 +66,7 @@ export function useQueuedMessages() {
     queuedMessages,
     retryMessage,
     discardMessage: (messageId: string) => removeEntry(userId, messageId),
+    restoreMessage: (message: QueuedMessage) => appendEntry(userId, message),
   };
 }
 
@@ -101,5 +98,10 @@ export function useMessageQueue(leadId: string) {
 /** The returned function resolves once the entry is stored. A storage error shows a toast. */
 function useEnqueueEntry(): (entry: QueueEntry) => Promise<void> {
   const userId = useMembership().user.id;
-  return useMutation({ mutationFn: (entry: QueueEntry) => appendEntry(userId, entry) }).mutateAsync;
+  return useMutation({
+    mutationFn: (entry: QueueEntry) => appendEntry(userId, entry),
+    onError: () =>
+      showErrorToast("Couldn't save this. Free some space on your phone and try again."),
+    meta: { isErrorShownInline: true },
+  }).mutateAsync;
 }

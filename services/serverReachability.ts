@@ -18,31 +18,43 @@ export function subscribeToReachability(listener: () => void): () => void {
 }
 
 /**
- * After a transient request failure, checks /health until it answers. Only that check changes
- * the state, so one failing endpoint does not put the app offline. Returns a function that stops.
+ * After a transient request failure, checks /health until it answers. Only that check marks the
+ * server unreachable, so one failing endpoint does not. Returns a function that stops monitoring.
  */
 export function monitorReachability(): () => void {
+  let isMonitoring = true;
   let isChecking = false;
-  let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function checkUntilReachable() {
     isChecking = true;
-    const hasFailed = await checkHealth().then(() => false, isTransientError);
-    setReachable(!hasFailed);
-    if (hasFailed) timer = setTimeout(checkUntilReachable, HEALTH_CHECK_INTERVAL_MS);
-    else isChecking = false;
+    while (isMonitoring && (await isHealthCheckFailing())) {
+      setReachable(false);
+      await new Promise((resolve) => setTimeout(resolve, HEALTH_CHECK_INTERVAL_MS));
+    }
+    isChecking = false;
+    setReachable(true);
   }
 
-  const interceptorId = httpClient.interceptors.response.use(null, (error: unknown) => {
-    if (isTransientError(error) && !isChecking) void checkUntilReachable();
-    throw error;
-  });
+  const interceptorId = httpClient.interceptors.response.use(
+    (response) => {
+      setReachable(true);
+      return response;
+    },
+    (error: unknown) => {
+      if (isTransientError(error) && !isChecking) void checkUntilReachable();
+      throw error;
+    },
+  );
 
   return () => {
+    isMonitoring = false;
     httpClient.interceptors.response.eject(interceptorId);
-    clearTimeout(timer);
     setReachable(true);
   };
+}
+
+function isHealthCheckFailing(): Promise<boolean> {
+  return checkHealth().then(() => false, isTransientError);
 }
 
 function setReachable(value: boolean): void {

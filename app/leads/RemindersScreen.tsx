@@ -53,7 +53,7 @@ export function RemindersScreen({ navigation }: RootScreenProps<'Reminders'>) {
         emptyState={
           <EmptyState
             icon="alarm-outline"
-            title="You're all caught up"
+            title="No reminders"
             message="Move a lead to Follow-up, or tap Remind on it, and it shows here."
             action={{
               label: 'See your leads',

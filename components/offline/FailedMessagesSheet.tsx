@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
 import { useQueuedMessages } from '@/hooks/useSendQueue';
 import type { QueuedMessage } from '@/services/sendQueue';
+import { showSuccessToast } from '@/utils/feedback';
 
 interface FailedMessagesSheetProps {
   messages: QueuedMessage[];
@@ -15,20 +16,30 @@ interface FailedMessagesSheetProps {
 }
 
 export function FailedMessagesSheet({ messages, onClose }: FailedMessagesSheetProps) {
-  const { retryMessage, discardMessage } = useQueuedMessages();
+  const { retryMessage, discardMessage, restoreMessage } = useQueuedMessages();
+
+  async function deleteMessage(message: QueuedMessage) {
+    await discardMessage(message.id);
+    showSuccessToast('Message deleted', { label: 'Undo', onPress: () => restoreMessage(message) });
+  }
 
   return (
     <Sheet title="Failed messages" onClose={onClose}>
-      {messages.map(({ id, leadName, body, failureReason }) => (
-        <Card key={id} style={styles.card}>
-          <AppText variant="bodyStrong">To {leadName}</AppText>
+      {messages.map((message) => (
+        <Card key={message.id} style={styles.card}>
+          <AppText variant="bodyStrong">To {message.leadName}</AppText>
           <AppText color="textSecondary" selectable>
-            {body}
+            {message.body}
           </AppText>
-          <FieldError message={failureReason ?? undefined} />
+          <FieldError message={message.failureReason ?? undefined} />
           <View style={styles.actions}>
-            <Button variant="text" label="Discard" onPress={() => discardMessage(id)} />
-            <Button variant="text" icon="refresh" label="Retry" onPress={() => retryMessage(id)} />
+            <Button variant="text" label="Delete" onPress={() => deleteMessage(message)} />
+            <Button
+              variant="text"
+              icon="refresh"
+              label="Retry"
+              onPress={() => retryMessage(message.id)}
+            />
           </View>
         </Card>
       ))}

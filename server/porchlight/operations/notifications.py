@@ -8,8 +8,17 @@ from sqlalchemy.dialects.postgresql import insert
 
 from porchlight.clock import get_current_time
 from porchlight.errors import NotFoundError
-from porchlight.models import Booking, Lead, Member, Notification, Reminder, UserSession, db
-from porchlight.models.notification import Device, NotificationReceipt
+from porchlight.models import (
+    Booking,
+    Device,
+    Lead,
+    Member,
+    Notification,
+    NotificationReceipt,
+    Reminder,
+    UserSession,
+    db,
+)
 from porchlight.operations.pagination import Page, fetch_page
 from porchlight.operations.visibility import select_visible_bookings, select_visible_leads
 from porchlight.schemas.base import PageQuery

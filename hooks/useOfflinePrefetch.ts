@@ -1,0 +1,69 @@
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { STAGES } from '@/constants/stages';
+import { getUpcomingBookingsOptions } from '@/hooks/useBookings';
+import { getConversationListOptions, getThreadOptions } from '@/hooks/useConversations';
+import { useIsForeground } from '@/hooks/useIsForeground';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getLeadListOptions } from '@/hooks/useLeadQueries';
+import { useMembers } from '@/hooks/useMembers';
+import { useMessageTemplates } from '@/hooks/useMessageTemplates';
+import {
+  buildInfiniteQueryOptions,
+  getCachedItems,
+  type PagedQueryOptions,
+} from '@/hooks/usePagedQuery';
+import type { Conversation, Message } from '@/types/api';
+
+const PREFETCH_INTERVAL_MS = 30_000;
+// Live events invalidate a list as soon as it changes, so this only covers lost events.
+const LIST_STALE_TIME_MS = 5 * 60_000;
+const RECENT_THREAD_COUNT = 20;
+
+/** Keeps the data that must be readable offline in the cache, whether or not it is on screen. */
+export function useOfflinePrefetch(): void {
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  useMembers();
+  useMessageTemplates();
+
+  useEffect(() => {
+    if (!isOnline || !isForeground) return;
+    void prefetchOfflineData(queryClient);
+    const timer = setInterval(() => prefetchOfflineData(queryClient), PREFETCH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isForeground, isOnline, queryClient]);
+}
+
+async function prefetchOfflineData(queryClient: QueryClient): Promise<void> {
+  await Promise.allSettled([
+    ...STAGES.map((stage) => fetchList(queryClient, getLeadListOptions({ stage }))),
+    fetchList(queryClient, getUpcomingBookingsOptions()),
+    prefetchRecentThreads(queryClient),
+  ]);
+}
+
+async function prefetchRecentThreads(queryClient: QueryClient): Promise<void> {
+  const conversations = await fetchList(queryClient, getConversationListOptions({}));
+  // One request at a time leaves a weak connection free for what the user is doing.
+  for (const conversation of conversations.slice(0, RECENT_THREAD_COUNT)) {
+    if (isLastMessageCached(queryClient, conversation)) continue;
+    await fetchList(queryClient, getThreadOptions(conversation.lead.id), { staleTime: 0 });
+  }
+}
+
+function isLastMessageCached(queryClient: QueryClient, { lead, lastMessage }: Conversation) {
+  return getCachedItems<Message>(queryClient, getThreadOptions(lead.id).queryKey).some(
+    ({ id, status }) => id === lastMessage.id && status === lastMessage.status,
+  );
+}
+
+function fetchList<Item>(
+  queryClient: QueryClient,
+  options: PagedQueryOptions<Item>,
+  { staleTime = LIST_STALE_TIME_MS } = {},
+): Promise<Item[]> {
+  return queryClient.infiniteQuery({ ...buildInfiniteQueryOptions(options), staleTime });
+}
