@@ -45,6 +45,22 @@ test('creates the Android channel before requesting permission', async () => {
   );
 });
 
+describe('when the system reports `denied` but may still prompt', () => {
+  beforeEach(() => {
+    notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+  });
+
+  test('the permission is undetermined before the first prompt', async () => {
+    expect(await localPushService.getPermission()).toBe('undetermined');
+  });
+
+  test('the permission is denied after a prompt', async () => {
+    await localPushService.requestPermission();
+
+    expect(await localPushService.getPermission()).toBe('denied');
+  });
+});
+
 test('opens the system settings when the system may not prompt again', async () => {
   notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: false });
 

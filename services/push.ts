@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
@@ -26,6 +27,7 @@ export interface PushService {
 }
 
 const CHANNEL_ID = 'default';
+const HAS_PROMPTED_KEY = 'has-prompted-for-notifications';
 
 // Without a handler, a notification that fires in the foreground is not displayed.
 Notifications.setNotificationHandler({
@@ -42,7 +44,10 @@ export const localPushService: PushService = {
   getDeviceToken: getInstallationId,
 
   async getPermission() {
-    return (await Notifications.getPermissionsAsync()).status;
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    // Android 13 also reports `denied` before the first prompt.
+    const hasPrompted = (await AsyncStorage.getItem(HAS_PROMPTED_KEY)) !== null;
+    return status === 'denied' && canAskAgain && !hasPrompted ? 'undetermined' : status;
   },
 
   async requestPermission() {
@@ -53,6 +58,7 @@ export const localPushService: PushService = {
     }
     // Android 13 shows no prompt until a channel exists.
     await createChannel();
+    await AsyncStorage.setItem(HAS_PROMPTED_KEY, 'true');
     return (await Notifications.requestPermissionsAsync()).status;
   },
 
