@@ -37,7 +37,7 @@ def receive_email(push: PushService, raw_email: bytes, envelope_recipient: str) 
         logger.warning("Dropped Message-ID %r: no known reply token", email.get("Message-ID"))
         return
 
-    report = parse_delivery_report(email, raw_email)
+    report = parse_delivery_report(email)
     if report is None:
         add_reply(push, lead, parse_reply(email))
     elif report.is_failure:

@@ -1,9 +1,12 @@
 from io import BytesIO
+from pathlib import Path
 
 import pytest
 from PIL import Image
 
-from tests.support.messages import build_reply, deliver_email, list_messages
+from tests.support.messages import build_raw_email, build_reply, deliver_email, list_messages
+
+HEIC_FILE = Path(__file__).parent.parent / "form" / "kitchen.heic"
 
 
 def build_png():
@@ -67,6 +70,20 @@ def test_attached_email_becomes_file(owner_client, lead):
     assert message["attachments"][0]["contentType"] == "message/rfc822"
 
 
+@pytest.mark.parametrize(
+    ("header", "body"),
+    [
+        ('Content-Disposition: attachment; filename="=?utf-7?q?+2AA-?="', "Plan"),
+        ("Content-Type: message/rfc822", "Content-Type: multipart/mixed; boundary=a\n\né"),
+    ],
+    ids=["filename", "attached_email"],
+)
+def test_malformed_attachment_is_kept(owner_client, lead, header, body):
+    deliver_email(build_raw_email(lead, header, body.encode()))
+
+    assert len(list_messages(owner_client, lead)[0]["attachments"]) == 1
+
+
 def test_download_returns_original_bytes(owner_client, receive_file):
     attachment = receive_file(b"%PDF-1.7")
 
@@ -77,6 +94,12 @@ def test_photo_is_recognized_by_its_bytes(receive_file):
     attachment = receive_file(build_png(), "application/octet-stream")
 
     assert (attachment["contentType"], attachment["isImage"]) == ("image/png", True)
+
+
+def test_heic_photo_is_converted_to_jpeg(receive_file):
+    attachment = receive_file(HEIC_FILE.read_bytes(), "image/heic", "kitchen.heic")
+
+    assert (attachment["filename"], attachment["contentType"]) == ("kitchen.jpg", "image/jpeg")
 
 
 @pytest.mark.parametrize("content_type", ["text/html", "image/svg+xml", "image/png"])

@@ -113,6 +113,15 @@ def test_bounce_of_earlier_attempt_leaves_retried_message_sent(owner_client, lea
     assert get_statuses_by_body(owner_client, lead) == {"First": "sent"}
 
 
+def test_free_form_delay_warning_changes_nothing(owner_client, lead, sent_email):
+    headers = "From: MAILER-DAEMON@example.com\nSubject: Warning: message delayed 24 hours"
+    body = f"Message-ID: {sent_email['Message-ID']}".encode()
+
+    deliver_email(build_raw_email(lead, headers, body))
+
+    assert get_statuses_by_body(owner_client, lead) == {"First": "sent"}
+
+
 def test_free_form_bounce_fails_message(owner_client, lead, sent_email):
     body = QMAIL_BODY.format(email=sent_email).encode()
 

@@ -11,6 +11,7 @@ from porchlight.integrations.images import InvalidImageError, normalize_image
 from porchlight.integrations.inbound_email.charsets import decode_text
 from porchlight.integrations.inbound_email.html_text import convert_html_to_text
 from porchlight.integrations.inbound_email.mime import (
+    MALFORMED_MIME_ERRORS,
     decode_encoded_words,
     get_payload_bytes,
     list_subparts,
@@ -55,7 +56,7 @@ def extract_files(part: Message) -> list[AttachedFile]:
     if _is_body_text(part):
         return []
     # An attached email has a subpart in place of a payload.
-    data = get_payload_bytes(part) or b"".join(map(bytes, list_subparts(part)))
+    data = get_payload_bytes(part) or b"".join(map(_serialize_email, list_subparts(part)))
     return [_build_file(_get_filename(part), part.get_content_type(), data)] if data else []
 
 
@@ -86,6 +87,13 @@ def _decode_body(part: Message) -> str:
         replacement = r"\1" if part.get_param("delsp") == "yes" else r"\1 "
         return SOFT_LINE_BREAK.sub(replacement, text[:MAX_TEXT_LENGTH])
     return text
+
+
+def _serialize_email(message: Message) -> bytes:
+    try:
+        return bytes(message)
+    except MALFORMED_MIME_ERRORS:
+        return extract_text(message).encode()
 
 
 def _get_filename(part: Message) -> str:

@@ -4,13 +4,12 @@ import re
 from dataclasses import dataclass
 from email.message import Message
 
-from flufl.bounce import scan_message
-
 from porchlight.integrations.inbound_email.charsets import decode_text
-from porchlight.integrations.inbound_email.mime import get_payload_bytes, parse_mime
+from porchlight.integrations.inbound_email.mime import get_payload_bytes
 
 MAX_SCANNED_BYTES = 50_000
 MAIL_SERVER_SENDER = re.compile(r"(^|<)(mailer-daemon|postmaster)\b", re.IGNORECASE)
+DELAY_SUBJECT = re.compile(r"delay|warning|deferred", re.IGNORECASE)
 MESSAGE_ID_HEADER = re.compile(r"^Message-ID:\s*(<[^<>\s]+>)", re.IGNORECASE | re.MULTILINE)
 STATUS_CODE = re.compile(r"(?<![\d.])[45]\.\d{1,3}\.\d{1,3}(?![\d.])")
 
@@ -25,45 +24,37 @@ class DeliveryReport:
     message_ids: set[str]
 
 
-def parse_delivery_report(message: Message, raw_email: bytes) -> DeliveryReport | None:
-    """Return None unless `message`, which was parsed from `raw_email`, is a report."""
-    if message.get_content_type() == "multipart/report":
-        return _parse_standard_report(message)
-    if MAIL_SERVER_SENDER.search(message.get("From", "")):
-        # The detectors of flufl.bounce scan every line.
-        return _parse_free_form_report(parse_mime(raw_email[:MAX_SCANNED_BYTES]))
-    return None
+def parse_delivery_report(message: Message) -> DeliveryReport | None:
+    """Return None unless `message` is a report, in the RFC 3464 format or as free text."""
+    if message.get_content_type() != "multipart/report" and not _is_from_mail_server(message):
+        return None
+    text = _join_text_parts(message)
+    status_codes = STATUS_CODE.findall(" ".join([*_collect_header(message, "Status"), text]))
+    return DeliveryReport(
+        is_failure=_reports_failure(message),
+        status_code=status_codes[0] if status_codes else "",
+        # A report replies to the original email, attaches it, or copies its headers as text.
+        message_ids={
+            message.get("In-Reply-To", "").strip(),
+            *_collect_header(message, "Message-ID"),
+            *MESSAGE_ID_HEADER.findall(text),
+        },
+    )
 
 
-def _parse_standard_report(message: Message) -> DeliveryReport:
-    """Read an RFC 3464 report, in which the parser exposes each recipient's fields as a part."""
-    statuses = [
-        part.get("Status", "")
-        for part in message.walk()
-        if part.get("Action", "").lower().startswith("fail")
-    ]
-    status_code = _find_status_code(" ".join(statuses))
-    return DeliveryReport(bool(statuses), status_code, _find_message_ids(message))
+def _reports_failure(message: Message) -> bool:
+    if actions := _collect_header(message, "Action"):
+        return any(action.lower().startswith("fail") for action in actions)
+    return _is_from_mail_server(message) and not DELAY_SUBJECT.search(message.get("Subject", ""))
 
 
-def _parse_free_form_report(message: Message) -> DeliveryReport:
-    is_failure = "X-Failed-Recipients" in message or bool(scan_message(message))
-    status_code = _find_status_code(_join_text_parts(message))
-    return DeliveryReport(is_failure, status_code, _find_message_ids(message))
+def _is_from_mail_server(message: Message) -> bool:
+    return MAIL_SERVER_SENDER.search(message.get("From", "")) is not None
 
 
-def _find_status_code(text: str) -> str:
-    match = STATUS_CODE.search(text)
-    return match[0] if match else ""
-
-
-def _find_message_ids(message: Message) -> set[str]:
-    """A report replies to the original email, attaches it, or copies its headers as text."""
-    return {
-        message.get("In-Reply-To", "").strip(),
-        *(part.get("Message-ID", "").strip() for part in message.walk()),
-        *MESSAGE_ID_HEADER.findall(_join_text_parts(message)),
-    }
+def _collect_header(message: Message, name: str) -> list[str]:
+    """Return header `name` of every part. The parser makes each recipient's fields a part."""
+    return [part.get(name, "").strip() for part in message.walk() if name in part]
 
 
 def _join_text_parts(message: Message) -> str:

@@ -7,6 +7,7 @@ import re
 from collections.abc import Sequence
 
 from porchlight.integrations.inbound_email.attributions import CLOCK_TIME, has_date
+from porchlight.schemas.field_types import INVISIBLE_CHARACTERS
 
 MAX_BLOCK_LINE_COUNT = 12
 MAX_LINE_LENGTH = 300
@@ -70,7 +71,7 @@ def _read_block(lines: Sequence[str]) -> dict[str, str]:
 
 
 def _parse_line(line: str) -> tuple[str | None, str]:
-    match = HEADER_LINE.match(line[:MAX_LINE_LENGTH].lstrip())
+    match = HEADER_LINE.match(INVISIBLE_CHARACTERS.sub("", line[:MAX_LINE_LENGTH]).lstrip())
     if match is None:
         return None, ""
     return FIELDS_BY_LABEL.get(match["label"].strip().lower()), match["value"]

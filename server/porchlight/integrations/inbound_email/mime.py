@@ -3,6 +3,7 @@
 import re
 from contextlib import suppress
 from email import policy
+from email.errors import MessageError
 from email.message import Message
 from email.parser import BytesParser
 from email.policy import Compat32
@@ -16,8 +17,8 @@ MAX_CONTAINER_COUNT = 20
 MAX_HEADER_LENGTH = 2_000
 MAX_UNSTRUCTURED_BYTES = 200_000
 CONTAINER_HEADER = re.compile(rb"\ncontent-type:\s{0,80}(?:multipart|message)/", re.IGNORECASE)
-# What the email package raises for malformed RFC 2231 parameters and for very deep nesting.
-MALFORMED_MIME_ERRORS = (TypeError, ValueError, RecursionError)
+# What the email package raises for malformed headers and parameters, and for very deep nesting.
+MALFORMED_MIME_ERRORS = (MessageError, TypeError, ValueError, RecursionError)
 
 
 class LenientPolicy(Compat32):
@@ -39,7 +40,9 @@ def parse_mime(raw_email: bytes) -> Message:
 
 def decode_encoded_words(header_value: str) -> str:
     """Decode the RFC 2047 encoded words in `header_value`, and return it as one line."""
-    text = policy.default.header_factory("Subject", " ".join(header_value.split()))
+    text = " ".join(header_value.split())
+    with suppress(*MALFORMED_MIME_ERRORS):
+        text = policy.default.header_factory("Subject", text)
     return " ".join(decode_text(text.encode(errors="replace")).split())
 
 

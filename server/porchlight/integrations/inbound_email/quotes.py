@@ -23,8 +23,8 @@ MAX_QUESTION_LINE_COUNT = 3
 # How far below an attribution the first line with a ">" prefix can be.
 MAX_QUOTE_OFFSET = 4
 SEPARATOR = re.compile(r"[-_=]{4,}|-{2,40}[^-]{4,40}-{2,40}")
-# Samsung Email joins the title and the whole header block into one line.
-TITLE_WITH_SENDER = re.compile(r"-{4,40}[^-]{4,40}-{4,40}\w{2,4}\s?: .{0,100}@")
+# Samsung Email joins the title and the header block into one line. Sony's names only the sender.
+TITLE_WITH_SENDER = re.compile(r"-{4,40}[^-]{4,40}(-{4,40}\w{2,4}\s?: .{0,100}@| wrote ----)")
 FORWARD_TITLE = re.compile(
     r".{0,40}(forwarded message|weitergeleitete|message transféré|message réexpédié"
     r"|mensaje reenviado|mensagem encaminhada|messaggio inoltrato|doorgestuurd).{0,40}[-:]",
@@ -56,6 +56,8 @@ def remove_quoted_history(text: str) -> str:
 
 def _find_unprefixed_history(lines: list[str]) -> int:
     """Return the index at which history without `>` prefixes starts, or else `len(lines)`."""
+    prefixed_indexes = [index for index, line in enumerate(lines) if _is_prefixed(line)]
+    last_prefixed_index = max(prefixed_indexes, default=-1)
     for index, line in enumerate(lines):
         if not line or _is_prefixed(line):
             continue
@@ -65,7 +67,7 @@ def _find_unprefixed_history(lines: list[str]) -> int:
         if _is_history_title(line) or starts_header_block(lines, index):
             return _skip_separators_above(lines, index)
         attribution = find_attribution(lines, index)
-        if has_time_or_address(attribution) and not _precedes_prefixed_quote(lines, index):
+        if has_time_or_address(attribution) and index > last_prefixed_index:
             return _skip_separators_above(lines, index + 1 - len(attribution))
     return len(lines)
 
