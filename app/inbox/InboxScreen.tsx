@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { ConversationRow } from '@/components/message/ConversationRow';
 import { InboxEmptyState } from '@/components/message/InboxEmptyState';
@@ -11,8 +10,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useConversations, useUnreadCount } from '@/hooks/useConversations';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
 
-const SEARCH_DEBOUNCE_MS = 250;
 const SEGMENTS = [
   { value: 'all', label: 'All' },
   { value: 'unread', label: 'Unread' },
@@ -24,7 +23,7 @@ export function InboxScreen() {
   const [segment, setSegment] = useState('all');
   // null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
-  const [search] = useDebounce(searchText?.trim(), SEARCH_DEBOUNCE_MS);
+  const search = useDebouncedSearch(searchText ?? '');
   // Unset filters are undefined, so that the query key equals that of the prefetched inbox.
   const filters = { isUnread: segment === 'unread' || undefined, search: search || undefined };
   const query = useConversations(filters);

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, union, update
+from sqlalchemy import ColumnElement, Select, exists, func, select, union, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import contains_eager, joinedload
 
@@ -15,6 +15,9 @@ from porchlight.operations.pagination import Page, fetch_page
 from porchlight.operations.recipients import get_lead_recipient
 from porchlight.operations.visibility import build_lead_visibility, get_visible_lead
 from porchlight.schemas.conversations import ConversationQuery
+
+# Keeps a search for a common word from sorting every conversation.
+MAX_SEARCH_MATCH_COUNT = 500
 
 
 @dataclass(frozen=True)
@@ -87,11 +90,21 @@ def _select_conversations(member: Member, *, is_unread: bool) -> Select[Conversa
 
 def _build_conversation_search(member: Member, search: str) -> ColumnElement[bool]:
     """Match the customer's details or any message. Unlike OR, UNION uses both trigram indexes."""
-    matching_lead_ids = union(
-        select(Lead.id).where(build_lead_visibility(member), build_search_condition(search)),
-        select(Message.lead_id).where(Message.body.icontains(search, autoescape=True)),
+    newest_lead_ids = (
+        select(Lead.id)
+        .where(build_lead_visibility(member))
+        .order_by(Lead.created_at.desc())
+        .limit(MAX_SEARCH_MATCH_COUNT)
     )
-    return Conversation.lead_id.in_(matching_lead_ids)
+    has_matching_message = exists().where(
+        Message.lead_id == Lead.id, Message.body.icontains(search, autoescape=True)
+    )
+    return Conversation.lead_id.in_(
+        union(
+            newest_lead_ids.where(build_search_condition(search)),
+            newest_lead_ids.where(has_matching_message),
+        )
+    )
 
 
 def _build_inbox_entry(member: Member, conversation: Conversation) -> InboxEntry:
