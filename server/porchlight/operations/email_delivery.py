@@ -11,7 +11,7 @@ from porchlight.crypto import decrypt_text
 from porchlight.integrations.email_rendering import Email, render_email
 from porchlight.integrations.push import PushService
 from porchlight.integrations.smtp import DeliveryError, send_message
-from porchlight.integrations.task_queue import TaskName, enqueue_task
+from porchlight.integrations.task_queue import TaskName
 from porchlight.models import OutgoingEmail, db
 from porchlight.operations.backoff import compute_retry_delay
 from porchlight.operations.message_status import (
@@ -19,12 +19,12 @@ from porchlight.operations.message_status import (
     mark_message_failed,
     mark_message_sent,
 )
+from porchlight.operations.pending_tasks import enqueue_task_batch
 from porchlight.settings import get_settings
 
 # A member's message fails early, so that they can phone the customer instead.
 MESSAGE_RETRY_PERIOD = timedelta(hours=2)
 AUTOMATIC_EMAIL_RETRY_PERIOD = timedelta(days=3)
-ENQUEUE_BATCH_SIZE = 500
 
 logger = logging.getLogger(__name__)
 
@@ -54,10 +54,7 @@ def send_email(push: PushService, outgoing_email_id: UUID) -> None:
 
 def enqueue_pending_emails() -> None:
     statement = _select_due_emails().with_only_columns(OutgoingEmail.id)
-    statement = statement.order_by(OutgoingEmail.next_attempt_at).limit(ENQUEUE_BATCH_SIZE)
-    for outgoing_email_id in db.session.scalars(statement):
-        enqueue_task(TaskName.SEND_EMAIL, outgoing_email_id)
-    db.session.commit()
+    enqueue_task_batch(TaskName.SEND_EMAIL, statement.order_by(OutgoingEmail.next_attempt_at))
 
 
 def _select_due_emails() -> Select[OutgoingEmail]:
