@@ -4,6 +4,7 @@ from flask import Blueprint, abort, current_app, redirect, render_template, requ
 from werkzeug import Response
 
 from dev.mailbox.emails import SinkEmail, build_reply, load_emails
+from porchlight.api.inbound_email import MAX_EMAIL_BYTES
 from porchlight.settings import get_settings
 
 MAX_LISTED_EMAIL_COUNT = 200
@@ -42,6 +43,7 @@ def list_emails() -> list[dict[str, str]]:
 @blueprint.post("/emails/<email_id>/reply")
 def send_reply(email_id: str) -> Response:
     """Post the customer's reply to /inbound/email, as the mail server does in production."""
+    request.max_content_length = MAX_EMAIL_BYTES
     reply = build_reply(_get_email(email_id), request.form["text"])
     for file in filter(None, request.files.getlist("files")):
         maintype, _, subtype = file.mimetype.partition("/")

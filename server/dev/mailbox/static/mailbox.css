@@ -13,6 +13,7 @@
 }
 
 nav {
+  z-index: 1;
   max-height: 260px;
   overflow-y: auto;
   box-shadow: 0 0 0 1px var(--border);
