@@ -9,11 +9,12 @@ from sqlalchemy import Select, select, update
 
 from porchlight.clock import get_current_time
 from porchlight.integrations.calendar_client import CalendarClient, CalendarError, CalendarErrorKind
-from porchlight.integrations.task_queue import TaskName, enqueue_task
+from porchlight.integrations.task_queue import TaskName
 from porchlight.intervals import Interval, convert_date_range, merge_intervals
 from porchlight.models import CalendarConnection, CalendarStatus, Member, db
 from porchlight.operations.calendar_grants import decrypt_refresh_token, mark_reconnect_required
 from porchlight.operations.live_events import publish_account_updated
+from porchlight.operations.pending_tasks import enqueue_task_batch
 
 REFRESH_INTERVAL = timedelta(minutes=2)
 # During a Google outage, the last result hides slots for this long.
@@ -68,9 +69,8 @@ def refresh_busy_times(calendar: CalendarClient, member_id: UUID) -> None:
 
 def enqueue_due_refreshes() -> None:
     statement = _select_due_connections().with_only_columns(CalendarConnection.member_id)
-    for member_id in db.session.scalars(statement):
-        enqueue_task(TaskName.REFRESH_BUSY_TIMES, member_id)
-    db.session.commit()
+    statement = statement.order_by(CalendarConnection.next_refresh_at)
+    enqueue_task_batch(TaskName.REFRESH_BUSY_TIMES, statement)
 
 
 def _select_due_connections() -> Select[CalendarConnection]:

@@ -30,11 +30,11 @@ from porchlight.models import (
 )
 from porchlight.operations.backoff import compute_retry_delay
 from porchlight.operations.calendar_grants import decrypt_refresh_token, mark_reconnect_required
+from porchlight.operations.pending_tasks import enqueue_task_batch
 from porchlight.urls import build_open_app_url
 
 LEASE_DURATION = timedelta(minutes=5)
 QUOTA_RETRY_DELAY = timedelta(hours=1)
-ENQUEUE_BATCH_SIZE = 500
 
 logger = logging.getLogger(__name__)
 
@@ -74,10 +74,8 @@ def sync_calendar_event(calendar: CalendarClient, sync_id: UUID) -> None:
 
 def enqueue_pending_syncs() -> None:
     statement = _select_due_syncs().with_only_columns(CalendarSync.id)
-    statement = statement.order_by(CalendarSync.next_attempt_at).limit(ENQUEUE_BATCH_SIZE)
-    for sync_id in db.session.scalars(statement):
-        enqueue_task(TaskName.SYNC_CALENDAR_EVENT, sync_id)
-    db.session.commit()
+    statement = statement.order_by(CalendarSync.next_attempt_at)
+    enqueue_task_batch(TaskName.SYNC_CALENDAR_EVENT, statement)
 
 
 def _select_due_syncs() -> Select[CalendarSync]:
@@ -143,13 +141,14 @@ def _send_event(calendar: CalendarClient, attempt: SyncAttempt) -> None:
 
 
 def _store_event_id(attempt: SyncAttempt) -> None:
+    """After a move between members, the previous member's sync must not overwrite the columns."""
     member_id = attempt.connection.member_id
     statement = update(Booking).where(Booking.id == attempt.booking_id)
     if attempt.event is None:
-        # After a move between members, the columns may already refer to the new member's event.
         statement = statement.where(Booking.gcal_member_id == member_id)
         statement = statement.values(gcal_event_id=None, gcal_member_id=None)
     else:
+        statement = statement.where(Booking.member_id == member_id)
         statement = statement.values(gcal_event_id=attempt.event.id, gcal_member_id=member_id)
     db.session.execute(statement)
 

@@ -1,7 +1,7 @@
 """Reads a stored Google grant, and records that it has become invalid."""
 
 from cryptography.fernet import InvalidToken
-from sqlalchemy import exists, update
+from sqlalchemy import select
 
 from porchlight.crypto import decrypt_text
 from porchlight.integrations.calendar_client import CalendarError, CalendarErrorKind
@@ -19,15 +19,10 @@ def decrypt_refresh_token(connection: CalendarConnection) -> str:
 
 def mark_reconnect_required(connection: CalendarConnection) -> None:
     """Flag the member, unless the grant was replaced or deleted after `connection` was loaded."""
-    is_grant_current = exists().where(
-        CalendarConnection.member_id == connection.member_id,
-        CalendarConnection.encrypted_refresh_token == connection.encrypted_refresh_token,
+    member = db.session.get(Member, connection.member_id, with_for_update={"key_share": True})
+    current_token = db.session.scalar(
+        select(CalendarConnection.encrypted_refresh_token).filter_by(member_id=connection.member_id)
     )
-    business_id = db.session.scalar(
-        update(Member)
-        .where(Member.id == connection.member_id, is_grant_current)
-        .values(calendar_status=CalendarStatus.RECONNECT_REQUIRED)
-        .returning(Member.business_id)
-    )
-    if business_id is not None:
-        publish_account_updated(business_id)
+    if member is not None and current_token == connection.encrypted_refresh_token:
+        member.calendar_status = CalendarStatus.RECONNECT_REQUIRED
+        publish_account_updated(member.business_id)

@@ -22,7 +22,7 @@ def booking_id(connected_calendar, owner_client, lead):
     return create_booking(owner_client, lead)
 
 
-def run_beat_after(clock, **duration):
+def run_beat_after_delay(clock, **duration):
     clock.shift(timedelta(**duration))
     run_periodic_task(TaskName.ENQUEUE_PENDING_CALENDAR_SYNCS)
 
@@ -31,7 +31,7 @@ def test_retry_after_lost_insert_response_leaves_one_event(google, owner_client,
     google.drop_next_response("insert_event")
     run_queued_tasks()
 
-    run_beat_after(clock, seconds=10)
+    run_beat_after_delay(clock, seconds=10)
 
     [event] = google.list_events()
     assert get_event_id(owner_client, booking_id) == event["id"]
@@ -63,9 +63,9 @@ def test_transient_error_is_retried_after_delay(
     google.fail_next_request("insert_event", status, reason)
     run_queued_tasks()
 
-    run_beat_after(clock, seconds=expected_delay_seconds - 1)
+    run_beat_after_delay(clock, seconds=expected_delay_seconds - 1)
     early_event_count = len(google.list_events())
-    run_beat_after(clock, seconds=1)
+    run_beat_after_delay(clock, seconds=1)
 
     assert (early_event_count, len(google.list_events())) == (0, 1)
 
@@ -74,9 +74,9 @@ def test_second_failure_increases_delay(google, clock):
     google.fail_next_request("insert_event", 503, "backendError")
     run_queued_tasks()
     google.fail_next_request("insert_event", 503, "backendError")
-    run_beat_after(clock, seconds=10)
+    run_beat_after_delay(clock, seconds=10)
 
-    run_beat_after(clock, seconds=19)
+    run_beat_after_delay(clock, seconds=19)
 
     assert google.called_views.count("insert_event") == 2
 
@@ -86,7 +86,7 @@ def test_permanent_error_is_not_retried(google, clock, status, reason):
     google.fail_next_request("insert_event", status, reason)
     run_queued_tasks()
 
-    run_beat_after(clock, hours=2)
+    run_beat_after_delay(clock, hours=2)
 
     assert google.called_views.count("insert_event") == 1
 
@@ -121,7 +121,7 @@ def test_sync_of_crashed_task_is_retried_when_lease_expires(google, clock, monke
         with pytest.raises(SystemExit):
             run_queued_tasks()
 
-    run_beat_after(clock, minutes=5)
+    run_beat_after_delay(clock, minutes=5)
 
     assert len(google.list_events()) == 1
 

@@ -1,6 +1,6 @@
 {% extends "pages/scheduling/layout.html" %}
 {% block heading %}Pick a new time{% endblock %}
-{% block subheading %}You keep {{ booking.start | format_day_and_time(business.zone_info) }} until you do.{% endblock %}
+{% block subheading %}You're booked for {{ booking.start | format_day_and_time(business.zone_info) }}.{% endblock %}
 {% block content %}
   {% if picker %}
     <div class="scheduling-header">
