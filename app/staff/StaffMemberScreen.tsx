@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { MemberContent } from '@/components/staff/MemberContent';
 import { MemberNameSheet } from '@/components/staff/MemberNameSheet';
 import { MemberProfile } from '@/components/staff/MemberProfile';
 import { RemoveMemberSheet } from '@/components/staff/RemoveMemberSheet';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
-import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { useMembers } from '@/hooks/useMembers';
 import type { RootScreenProps } from '@/navigation/types';
 import type { CalendarStatus, Member } from '@/types/api';
 import { formatWeeklyHours } from '@/utils/weeklyHours';
@@ -23,26 +21,11 @@ const CALENDAR_STATUS_LABELS: Record<CalendarStatus, string> = {
 };
 
 export function StaffMemberScreen({ route }: RootScreenProps<'StaffMember'>) {
-  const query = useMembers();
-  const member = query.data?.find(({ id }) => id === route.params.memberId);
-
   return (
     <Screen header={<StackHeader title="Team member" />}>
-      <QueryContent query={query}>
-        {() => (
-          <ScrollContent onRefresh={query.refetch}>
-            {member ? (
-              <MemberDetails member={member} />
-            ) : (
-              <EmptyState
-                icon="person-outline"
-                title="Not on your team"
-                message="This person has left or was removed."
-              />
-            )}
-          </ScrollContent>
-        )}
-      </QueryContent>
+      <MemberContent memberId={route.params.memberId}>
+        {(member) => <MemberDetails member={member} />}
+      </MemberContent>
     </Screen>
   );
 }
@@ -53,7 +36,7 @@ function MemberDetails({ member }: { member: Member }) {
   const closeSheet = () => setOpenSheet(null);
 
   return (
-    <>
+    <ScrollContent>
       <MemberProfile member={member} />
       <RowGroup>
         <ListRow
@@ -95,6 +78,6 @@ function MemberDetails({ member }: { member: Member }) {
       {openSheet === 'removal' && (
         <RemoveMemberSheet member={member} onRemoved={navigation.goBack} onClose={closeSheet} />
       )}
-    </>
+    </ScrollContent>
   );
 }

@@ -11,7 +11,13 @@ export function MemberProfile({ member }: { member: Member }) {
   return (
     <HeroCard style={styles.card}>
       <Avatar name={member.name} size="large" />
-      <AppText variant="displaySmall" color="onHero" align="center" style={styles.name}>
+      <AppText
+        variant="displaySmall"
+        color="onHero"
+        align="center"
+        numberOfLines={3}
+        style={styles.name}
+      >
         {member.name}
       </AppText>
       <AppText color="onHeroMuted" align="center" selectable style={styles.email}>

@@ -4,6 +4,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Member } from '@/types/api';
+import { formatWeeklyHours } from '@/utils/weeklyHours';
 
 export function MemberRow({ member }: { member: Member }) {
   const navigation = useNavigation();
@@ -11,7 +12,7 @@ export function MemberRow({ member }: { member: Member }) {
     <ListRow
       leading={<Avatar name={member.name} size="small" />}
       title={member.name}
-      subtitle={member.email}
+      subtitle={formatWeeklyHours(member.hours)}
       trailing={
         <>
           {member.role === 'owner' && <Badge tone="primary" label="Owner" />}

@@ -2,6 +2,7 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
+from porchlight.extensions import limiter
 from porchlight.operations import purchases, subscriptions
 from porchlight.schemas.subscription import (
     AppleNotificationRequest,
@@ -42,6 +43,7 @@ def start_trial() -> SubscriptionResponse:
 
 @blueprint.post("/subscription/purchases")
 @define_endpoint()
+@limiter.limit("30 per 10 minutes", key_func=lambda: str(get_current_member().id))
 def claim_purchase(json: PurchaseRequest) -> SubscriptionResponse:
     """Verify a purchase with its store, and bind it to the business."""
     subscription = purchases.claim_purchase(

@@ -7,6 +7,7 @@ from porchlight.operations.calendar_connection import remove_calendar_connection
 from porchlight.operations.live_events import publish_account_updated
 from porchlight.operations.members import lock_visible_member
 from porchlight.operations.permissions import require_owner
+from porchlight.operations.row_locks import lock_rows
 from porchlight.operations.sessions import revoke_sessions
 
 
@@ -22,7 +23,7 @@ def remove_member(actor: Member, member_id: UUID) -> None:
 
 def deactivate_member(member: Member) -> None:
     """End the access of staff `member`, whose row stays for their bookings. Does not commit."""
-    db.session.refresh(member, with_for_update={"key_share": True})
+    lock_rows(member)
     if member.user is not None:
         revoke_sessions(member.user)
     reassign_leads_to_owner(member)

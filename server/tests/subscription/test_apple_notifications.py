@@ -103,6 +103,18 @@ def test_refund_of_an_earlier_period_keeps_pro(
     assert get_subscription(owner_client)["status"] == "paid"
 
 
+def test_outdated_notification_does_not_undo_a_refund(
+    send_notification, refunded_transaction, first_transaction, owner_client, clock
+):
+    clock.shift(timedelta(hours=1))
+    send_notification("REFUND", refunded_transaction)
+    clock.shift(timedelta(hours=-1))
+
+    send_notification("SUBSCRIBED", first_transaction)
+
+    assert get_subscription(owner_client)["status"] == "lapsed"
+
+
 def test_repeated_notification_is_announced_once(send_notification, refunded_transaction, owner):
     with capture_events(owner) as events:
         send_notification("REFUND", refunded_transaction)

@@ -80,6 +80,12 @@ def test_store_outage_answers_503(owner_client, google_play):
     assert claim_purchase(owner_client, "google", "play-token").status_code == 503
 
 
+def test_claims_are_rate_limited_before_the_store_is_called(owner_client, google_play):
+    responses = [claim_purchase(owner_client, "google", "unknown-token") for _ in range(31)]
+
+    assert (responses[-1].status_code, google_play.read_count) == (429, 30)
+
+
 def test_purchase_is_acknowledged_once(active_purchase, owner_client, google_play):
     claim_purchase(owner_client, "google", "play-token")
 
