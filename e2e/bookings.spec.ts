@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { addDays } from 'date-fns';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { addDays, format } from 'date-fns';
+import { formatInTimeZone, fromZonedTime, toZonedTime } from 'date-fns-tz';
 import { randomUUID } from 'node:crypto';
 
 import { createLead, type Owner } from './support/api';
@@ -10,7 +10,7 @@ import { expect, openApp, test } from './support/fixtures';
 /** Books 10:00 a week from today, which is the date that "Next week" selects. */
 async function createBooking(owner: Owner, leadId: string) {
   const { timezone } = owner.business;
-  const date = formatInTimeZone(addDays(new Date(), 7), timezone, 'yyyy-MM-dd');
+  const date = format(addDays(toZonedTime(new Date(), timezone), 7), 'yyyy-MM-dd');
   const start = fromZonedTime(`${date}T10:00`, timezone);
   return owner.api.post('/bookings', {
     id: randomUUID(),

@@ -28,7 +28,13 @@ async function openBookingForm({
     await user.press(screen.getByRole('button', { name: `Book ${time}` }));
   }
 
-  return { user, bookSlot };
+  async function addNotes(notes: string) {
+    await user.press(await screen.findByRole('button', { name: 'Add notes' }));
+    await user.paste(screen.getByLabelText('Notes'), notes);
+    await user.press(screen.getByRole('button', { name: 'Save notes' }));
+  }
+
+  return { user, bookSlot, addNotes };
 }
 
 beforeEach(() => {
@@ -165,8 +171,8 @@ test('offers a prefilled text when the customer has no email', async () => {
 });
 
 test('asks before discarding typed notes', async () => {
-  const { user } = await openBookingForm();
-  await user.paste(await screen.findByLabelText('Notes'), 'Gate code 1234');
+  const { user, addNotes } = await openBookingForm();
+  await addNotes('Gate code 1234');
 
   await user.press(screen.getByRole('button', { name: 'Back' }));
 
@@ -174,8 +180,8 @@ test('asks before discarding typed notes', async () => {
 });
 
 test('closes without asking once the notes are booked', async () => {
-  const { user, bookSlot } = await openBookingForm();
-  await user.paste(await screen.findByLabelText('Notes'), 'Gate code 1234');
+  const { bookSlot, addNotes } = await openBookingForm();
+  await addNotes('Gate code 1234');
 
   await bookSlot('10:00 AM');
 

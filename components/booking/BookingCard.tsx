@@ -15,7 +15,7 @@ import { joinDetails } from '@/utils/text';
 
 interface BookingCardProps {
   booking: Booking;
-  /** Names the member in the details instead of a badge. */
+  /** Names the member in the details instead of a badge, and omits the address. */
   isNarrow?: boolean;
   /** Joins the details into one line. */
   isShort?: boolean;
@@ -29,7 +29,9 @@ export function BookingCard({ booking, isNarrow, isShort, style }: BookingCardPr
   const timeRange = formatTimeRange(booking.start, booking.end, useTimeZone());
   const { name, address } = booking.lead;
   const details = [isNarrow ? memberLabel : null, timeRange, summarizeBooking(booking)];
-  const lines = isShort ? [joinDetails(...details)] : [...details, address].filter(Boolean);
+  const lines = isShort
+    ? [joinDetails(...details)]
+    : [...details, !isNarrow && address].filter(Boolean);
 
   return (
     <AppPressable

@@ -5,9 +5,9 @@ import { BookingActions } from '@/components/booking/BookingActions';
 import { BookingContactRows } from '@/components/booking/BookingContactRows';
 import { BookingHero } from '@/components/booking/BookingHero';
 import { BookingMemberRow } from '@/components/booking/BookingMemberRow';
-import { BookingNotes } from '@/components/booking/BookingNotes';
 import { PastBookingActions } from '@/components/booking/PastBookingActions';
 import { TimeZoneNote } from '@/components/booking/TimeZoneNote';
+import { NotesSection } from '@/components/notes/NotesSection';
 import { ReadOnlyBanner } from '@/components/staff/ReadOnlyBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -15,6 +15,7 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useMembership } from '@/context/MembershipContext';
+import { useUpdateBooking } from '@/hooks/useBookingMutations';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { Booking } from '@/types/api';
 
@@ -26,6 +27,7 @@ interface BookingDetailsProps {
 export function BookingDetails({ booking, onRefresh }: BookingDetailsProps) {
   const navigation = useNavigation();
   const { member, isOwner } = useMembership();
+  const bookingUpdate = useUpdateBooking(booking.id);
   const hasEnded = !isAfter(booking.end, useCurrentTime());
   const { leadId, lead } = booking;
 
@@ -52,7 +54,12 @@ export function BookingDetails({ booking, onRefresh }: BookingDetailsProps) {
         <SectionHeading title="Details" />
         <BookingContactRows lead={lead} onOpenLead={canOpenLead ? openLead : undefined} />
         <BookingMemberRow booking={booking} />
-        <BookingNotes booking={booking} canEdit={canEditBooking} />
+        <NotesSection
+          notes={booking.notes}
+          sheetTitle="Booking notes"
+          isReadOnly={!canEditBooking}
+          onSave={bookingUpdate.mutateAsync}
+        />
       </ScrollContent>
       {canEditBooking && (
         <BookingActions

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { EmailCustomerRow } from '@/components/booking/EmailCustomerRow';
 import { SlotPickerLayout } from '@/components/booking/SlotPickerLayout';
 import { TextCustomerSheet } from '@/components/booking/TextCustomerSheet';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { NotesSection } from '@/components/notes/NotesSection';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -29,6 +29,7 @@ export function BookingForm({ lead }: { lead: Lead }) {
   const [shouldEmailCustomer, setShouldEmailCustomer] = useState(true);
   const [shouldAssignLead, setShouldAssignLead] = useState(lead.assigneeId === member.id);
   const form = useForm({ defaultValues: { notes: '' } });
+  const notes = useWatch({ control: form.control, name: 'notes' });
   const selection = useSlotSelection({
     memberId: lead.assigneeId,
     durationMinutes: business.slotMinutes,
@@ -40,7 +41,7 @@ export function BookingForm({ lead }: { lead: Lead }) {
   const isAssigningLead = canAssignLead && shouldAssignLead;
   const customer = { name: lead.name, hasEmail: lead.email !== null };
 
-  const submitForm = useFormSubmit(form, async ({ notes }) => {
+  const submitForm = useFormSubmit(form, async () => {
     if (!time) return;
     const booking = await creation.mutateAsync({
       ...time,
@@ -58,46 +59,45 @@ export function BookingForm({ lead }: { lead: Lead }) {
   });
 
   return (
-    <SlotPickerLayout
-      title={`Book ${lead.name}`}
-      selection={selection}
-      mutation={creation}
-      actionLabel="Book"
-      caption={
-        describeCustomerNotice(customer, shouldEmailCustomer) +
-        (isAssigningLead ? ` ${memberLabel} gets the lead.` : '')
-      }
-      onSubmit={submitForm}
-    >
-      <SectionHeading title="Details" />
-      <RowGroup>
-        <EmailCustomerRow
-          customer={customer}
-          value={shouldEmailCustomer}
-          onChange={setShouldEmailCustomer}
-        />
-        {canAssignLead && (
-          <SwitchRow
-            icon="person-outline"
-            title={`Assign the lead to ${memberLabel}`}
-            subtitle="They'll get the customer's replies."
-            value={shouldAssignLead}
-            onChange={setShouldAssignLead}
+    <>
+      <SlotPickerLayout
+        title={`Book ${lead.name}`}
+        selection={selection}
+        mutation={creation}
+        actionLabel="Book"
+        caption={
+          describeCustomerNotice(customer, shouldEmailCustomer) +
+          (isAssigningLead ? ` ${memberLabel} gets the lead.` : '')
+        }
+        onSubmit={submitForm}
+      >
+        <SectionHeading title="Details" />
+        <RowGroup>
+          <EmailCustomerRow
+            customer={customer}
+            value={shouldEmailCustomer}
+            onChange={setShouldEmailCustomer}
           />
-        )}
-      </RowGroup>
-      <FormTextField
-        control={form.control}
-        name="notes"
-        label="Notes"
-        hint="The customer doesn't see these."
-        placeholder="Gate code, what to bring…"
-        multiline
-      />
+          {canAssignLead && (
+            <SwitchRow
+              icon="person-outline"
+              title={`Assign the lead to ${memberLabel}`}
+              subtitle="They'll get the customer's replies."
+              value={shouldAssignLead}
+              onChange={setShouldAssignLead}
+            />
+          )}
+        </RowGroup>
+        <NotesSection
+          notes={notes}
+          sheetTitle="Booking notes"
+          onSave={(values) => form.setValue('notes', values.notes, { shouldDirty: true })}
+        />
+      </SlotPickerLayout>
       <UnsavedChangesGuard control={form.control} />
       {creation.data && needsManualNotice(creation.data) && (
         <TextCustomerSheet booking={creation.data} change="booked" onClose={navigation.goBack} />
       )}
-    </SlotPickerLayout>
+    </>
   );
 }

@@ -26,7 +26,7 @@ export function EmailCustomerRow({ customer, ...switchProps }: EmailCustomerRowP
       {...switchProps}
       icon="mail-outline"
       title={`Email ${firstName}`}
-      subtitle="With a file for their calendar."
+      subtitle="Includes a calendar invite."
     />
   );
 }

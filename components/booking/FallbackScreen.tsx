@@ -5,7 +5,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackHeader } from '@/components/ui/StackHeader';
 
-/** Stands in for a screen whose header depends on the data of `query`. */
+/** The loading or error state of a screen whose header depends on the data of `query`. */
 export function FallbackScreen({ title, query }: { title: string; query: UseQueryResult }) {
   return (
     <Screen header={<StackHeader title={title} />}>

@@ -13,14 +13,10 @@ import { useProGate } from '@/hooks/useProGate';
 import { useSlotSelection, type SelectedTime } from '@/hooks/useSlotSelection';
 import { useToday } from '@/hooks/useToday';
 import type { Booking } from '@/types/api';
-import {
-  describeCustomerNotice,
-  formatBookingStart,
-  formatDayAndRange,
-  needsManualNotice,
-} from '@/utils/bookingText';
+import { describeCustomerNotice, formatBookingStart, needsManualNotice } from '@/utils/bookingText';
 import { playErrorHaptic, playSuccessHaptic, showSuccessToast } from '@/utils/feedback';
 import { getLocalDate } from '@/utils/localDates';
+import { getFirstName } from '@/utils/text';
 
 export function RescheduleForm({ booking }: { booking: Booking }) {
   const navigation = useNavigation();
@@ -54,31 +50,33 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
   }
 
   return (
-    <SlotPickerLayout
-      title={`Reschedule ${booking.lead.name}`}
-      summary={
-        <Banner
-          tone="primary"
-          icon="calendar-outline"
-          message={`Currently ${formatDayAndRange(booking, business.timezone)}`}
-        />
-      }
-      selection={selection}
-      mutation={rescheduling}
-      actionLabel="Move to"
-      caption={describeCustomerNotice(booking.lead, shouldEmailCustomer)}
-      onSubmit={(time) => runOnPro(() => submitMove(time))}
-    >
-      <RowGroup>
-        <EmailCustomerRow
-          customer={booking.lead}
-          value={shouldEmailCustomer}
-          onChange={setShouldEmailCustomer}
-        />
-      </RowGroup>
+    <>
+      <SlotPickerLayout
+        title={`Reschedule ${getFirstName(booking.lead.name)}`}
+        summary={
+          <Banner
+            tone="primary"
+            icon="calendar-outline"
+            message={`Currently ${formatBookingStart(booking, business.timezone)}`}
+          />
+        }
+        selection={selection}
+        mutation={rescheduling}
+        actionLabel="Move to"
+        caption={describeCustomerNotice(booking.lead, shouldEmailCustomer)}
+        onSubmit={(time) => runOnPro(() => submitMove(time))}
+      >
+        <RowGroup>
+          <EmailCustomerRow
+            customer={booking.lead}
+            value={shouldEmailCustomer}
+            onChange={setShouldEmailCustomer}
+          />
+        </RowGroup>
+      </SlotPickerLayout>
       {rescheduling.data && needsManualNotice(rescheduling.data) && (
         <TextCustomerSheet booking={rescheduling.data} change="moved" onClose={navigation.goBack} />
       )}
-    </SlotPickerLayout>
+    </>
   );
 }

@@ -103,5 +103,5 @@ export function SlotPickerLayout({
 }
 
 const styles = StyleSheet.create({
-  error: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  error: { padding: spacing.lg, paddingBottom: spacing.xs },
 });

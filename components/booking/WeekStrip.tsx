@@ -11,7 +11,7 @@ import { formatLocalDate } from '@/utils/dateFormats';
 import { playSelectionHaptic } from '@/utils/feedback';
 import { formatCount } from '@/utils/text';
 
-const SWIPE_DISTANCE = 24;
+const SWIPE_DISTANCE = 16;
 
 export interface WeekStripProps {
   date: string;

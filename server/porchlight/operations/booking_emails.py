@@ -54,7 +54,7 @@ def send_booking_reminders() -> None:
 
 
 def _can_email_customer(booking: Booking) -> bool:
-    return booking.lead.email is not None and not booking.has_started
+    return booking.lead.has_email and not booking.has_started
 
 
 def _queue_change_email(booking: Booking, heading: str, status_text: str) -> None:

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AliasChoices, BeforeValidator, Field
+from pydantic import Field
 
 from porchlight.models import BookingStatus, MemberStatus
 from porchlight.models.booking import MAX_DURATION_MINUTES
@@ -64,9 +64,7 @@ class BookingLeadResponse(ResponseSchema):
     """What a booking's member sees of its lead, even when it is assigned to someone else."""
 
     name: str
-    has_email: Annotated[bool, BeforeValidator(bool)] = Field(
-        validation_alias=AliasChoices("hasEmail", "email")
-    )
+    has_email: bool
     phone: str | None
     address: str | None
     assignee_id: UUID
