@@ -66,6 +66,8 @@ console.log(`
   Demo login       dana@example.com, password porchlight-demo
   Demo form        ${apiUrl}/f/maple-cleaning
   Mailbox          ${apiUrl}/dev/mailbox
+  Fake Google      ${apiUrl}/dev/google
+  Fake billing     ${apiUrl}/dev/billing
 `);
 
 const server = startServerProcesses();

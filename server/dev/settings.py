@@ -12,6 +12,8 @@ DEFAULT_ENVIRONMENT = {
     "SECRET_KEY": "development-only-secret-key-0123456789",
     "TRUSTED_PROXY_COUNT": "0",
     "SMTP_URL": "smtp://127.0.0.1:1025",
+    "TERMS_URL": "https://example.com/terms",
+    "PRIVACY_POLICY_URL": "https://example.com/privacy",
     "MAIL_DOMAIN": "mail.example.com",
     "INBOUND_EMAIL_SECRET": "development-only-inbound-secret",
 }

@@ -4,7 +4,7 @@ import logging
 
 from flask_cors import CORS
 
-from dev import app_links, fake_google, mailbox
+from dev import app_links, billing, fake_google, mailbox
 from dev.fake_purchases import FakePurchaseVerifier
 from dev.logging_push import LoggingPushService
 from dev.settings import load_dev_settings
@@ -24,6 +24,7 @@ services = Services(
 app = create_app(settings, services)
 app.config.update(TEMPLATES_AUTO_RELOAD=True, SEND_FILE_MAX_AGE_DEFAULT=0)
 app.register_blueprint(app_links.blueprint)
+app.register_blueprint(billing.blueprint)
 app.register_blueprint(mailbox.blueprint)
 app.register_blueprint(fake_google.blueprint)
 # The browser preview is served from another origin. A phone needs no CORS.

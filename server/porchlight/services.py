@@ -4,7 +4,8 @@ from dataclasses import dataclass
 
 from flask import current_app
 
-from porchlight.integrations.google_calendar import CalendarClient, create_calendar_client
+from porchlight.integrations.calendar_client import CalendarClient
+from porchlight.integrations.google_calendar import create_calendar_client
 from porchlight.integrations.purchases import PurchaseVerifier, create_purchase_verifier
 from porchlight.integrations.push import PushService, StoredPushService
 from porchlight.settings import Settings

@@ -35,5 +35,12 @@ def add_bookings(leads: dict[str, Lead]) -> None:
         start = convert_local_time(day, demo_booking.local_time, zone)
         end = start + timedelta(minutes=demo_booking.duration_minutes)
         db.session.add(
-            Booking(lead=lead, member=lead.assignee, start=start, end=end, notes=demo_booking.notes)
+            Booking(
+                business_id=lead.business_id,
+                lead=lead,
+                member=lead.assignee,
+                start=start,
+                end=end,
+                notes=demo_booking.notes,
+            )
         )

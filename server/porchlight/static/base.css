@@ -92,6 +92,11 @@ h1 {
     serif;
 }
 
+.subheading {
+  font-size: 0.9375rem;
+  text-wrap: pretty;
+}
+
 .card {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
@@ -126,4 +131,18 @@ h1 {
 .muted {
   color: var(--text-muted);
   font-size: 0.875rem;
+}
+
+.footer {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  column-gap: 24px;
+  margin-top: 12px;
+}
+
+.footer a {
+  display: inline-block;
+  padding-block: 12px;
+  font-weight: 600;
 }

@@ -1,6 +1,6 @@
 from contextvars import Context
 
-from flask import current_app
+from flask import current_app, has_app_context
 from flask.testing import FlaskClient
 
 from porchlight.models import db
@@ -12,7 +12,9 @@ class IsolatedClient(FlaskClient):
 
     def open(self, *args, **kwargs):
         response = Context().run(super().open, *args, **{**kwargs, "buffered": True})
-        db.session.expire_all()
+        # A followed redirect calls open() again, outside the test's app context.
+        if has_app_context():
+            db.session.expire_all()
         return response
 
 

@@ -36,7 +36,8 @@
         {% endif %}
         <div class="{{ 'card' if body.heading else '' }}">
           {% for paragraph in body.paragraphs %}
-            <p>{{ render_lines(paragraph) }}</p>
+            {# Only text that a member wrote gets links. #}
+            <p>{{ render_lines(paragraph if email.is_automatic else paragraph | urlize) }}</p>
           {% endfor %}
           {% if body.details %}
             <div class="details">
