@@ -1,9 +1,11 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CrashScreen } from '@/app/CrashScreen';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { QueryProvider } from '@/context/QueryProvider';
@@ -27,7 +29,9 @@ export function App({ services }: { services: AppServices }) {
           <ThemeProvider>
             <QueryProvider>
               <SessionProvider>
-                <AppNavigation />
+                <ErrorBoundary FallbackComponent={CrashScreen}>
+                  <AppNavigation />
+                </ErrorBoundary>
               </SessionProvider>
             </QueryProvider>
             <ToastHost />

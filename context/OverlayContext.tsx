@@ -22,7 +22,7 @@ const OverlayContext = createContext<Dispatch<SetStateAction<Overlays>> | null>(
  */
 export function OverlayProvider({ children }: PropsWithChildren) {
   const [overlays, setOverlays] = useState<Overlays>({});
-  const entries = Object.entries(overlays);
+  const entries = Object.entries(overlays).filter(([, overlay]) => overlay);
 
   return (
     <OverlayContext value={setOverlays}>

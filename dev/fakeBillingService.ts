@@ -1,7 +1,8 @@
-import { API_URL } from '@/config/environment';
-import type { BillingService } from '@/services/billing';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
+
+import { API_URL } from '@/config/environment';
+import type { BillingService } from '@/services/billing';
 
 const PURCHASE_TOKEN_KEY = 'fake-purchase-token';
 

@@ -1,40 +1,13 @@
-import { App } from '@/app/App';
-import { NativeDateTimePicker } from '@/components/ui/NativeDateTimePicker';
-import type { AppServices } from '@/services/appServices';
-import { registerBackgroundSync } from '@/services/backgroundSync';
-import { localPushService } from '@/services/push';
-import { nativeSharingService } from '@/services/sharing';
-import { secureTokenStorage } from '@/services/tokenStorage';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
-import { BrowserDateTimePicker } from '@/dev/browser/BrowserDateTimePicker';
-import { browserSharingService } from '@/dev/browser/browserSharingService';
-import { browserTokenStorage } from '@/dev/browser/browserTokenStorage';
-import { prepareBrowserPreview } from '@/dev/browser/prepareBrowserPreview';
-import { fakeBillingService } from '@/dev/fakeBillingService';
-import { loggingPushService } from '@/dev/loggingPushService';
+import { App } from '@/app/App';
+import type { AppServices } from '@/services/appServices';
 
-const phoneServices: AppServices = {
-  billing: fakeBillingService,
-  push: localPushService,
-  tokenStorage: secureTokenStorage,
-  sharing: nativeSharingService,
-  DateTimePicker: NativeDateTimePicker,
-};
+// A conditional require keeps the phone's native modules from initializing in a browser.
+const { setUpServices }: { setUpServices: () => AppServices } =
+  Platform.OS === 'web' ? require('./browser/services') : require('./phoneServices');
+const services = setUpServices();
 
-const browserServices: AppServices = {
-  billing: fakeBillingService,
-  push: loggingPushService,
-  tokenStorage: browserTokenStorage,
-  sharing: browserSharingService,
-  DateTimePicker: BrowserDateTimePicker,
-};
-
-const isBrowser = Platform.OS === 'web';
-const services = isBrowser ? browserServices : phoneServices;
-
-if (isBrowser) prepareBrowserPreview();
-else registerBackgroundSync(services);
 registerRootComponent(() => createElement(App, { services }));

@@ -39,6 +39,12 @@ export const leadQueryKeys = {
 
 export const reminderQueryKeys = {
   all: ['reminders'] as const,
+  list: () => [...reminderQueryKeys.all, 'list'] as const,
+  schedulable: () => [...reminderQueryKeys.all, 'schedulable'] as const,
+};
+
+export const sendQueueQueryKeys = {
+  entries: (userId: string | undefined) => ['sendQueue', userId] as const,
 };
 
 export const conversationQueryKeys = {

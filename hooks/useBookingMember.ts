@@ -2,7 +2,7 @@ import { isAfter } from 'date-fns';
 
 import { useMembership } from '@/context/MembershipContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useMemberOptions } from '@/hooks/useMemberOptions';
+import { useMemberOptions } from '@/hooks/useMembers';
 import type { Booking } from '@/types/api';
 import { getFirstName } from '@/utils/text';
 

@@ -10,7 +10,13 @@ import { findCachedLead, updateStageCounts, updateStageList } from '@/hooks/lead
 import { leadQueryKeys } from '@/hooks/queryKeys';
 import { flattenPages, usePagedQuery, type PagedData } from '@/hooks/usePagedQuery';
 import { useQueuedStages } from '@/hooks/useSendQueue';
-import { fetchLead, fetchLeadCounts, fetchLeads } from '@/services/api/leads';
+import {
+  fetchLead,
+  fetchLeadCounts,
+  fetchLeads,
+  fetchRelatedLeads,
+  fetchRequestPhotos,
+} from '@/services/api/leads';
 import type { Lead, LeadQuery, Stage } from '@/types/api';
 
 export type LeadFilters = Omit<LeadQuery, 'cursor' | 'limit'>;
@@ -84,5 +90,19 @@ function listQueuedMoves(queryClient: QueryClient, queuedStages: Map<string, Sta
   return [...queuedStages].flatMap(([leadId, stage]) => {
     const lead = findCachedLead(queryClient, leadId);
     return lead ? [{ lead, stage }] : [];
+  });
+}
+
+export function useRelatedLeads(leadId: string) {
+  return useQuery({
+    queryKey: leadQueryKeys.related(leadId),
+    queryFn: () => fetchRelatedLeads(leadId),
+  });
+}
+
+export function useRequestPhotos(leadId: string) {
+  return useQuery({
+    queryKey: leadQueryKeys.photos(leadId),
+    queryFn: () => fetchRequestPhotos(leadId),
   });
 }

@@ -48,7 +48,7 @@ test('polls every 15 seconds after the socket drops', async () => {
   await emitLiveEvent({ type: 'connection.ready' });
   mockApi.resetHistory();
 
-  act(() => getLatestSocket().onclose());
+  act(() => getLatestSocket().onclose({ code: 1006 }));
   await advanceTime(31_000);
 
   expect(countAccountRequests()).toBe(2);
@@ -57,8 +57,17 @@ test('polls every 15 seconds after the socket drops', async () => {
 test('reconnects after the socket drops', async () => {
   await renderPipeline();
 
-  act(() => getLatestSocket().onclose());
+  act(() => getLatestSocket().onclose({ code: 1006 }));
   await advanceTime(1_000);
 
   expect(FakeWebSocket.instances).toHaveLength(2);
+});
+
+test('checks the session at once when the server refuses the token', async () => {
+  await renderPipeline();
+
+  act(() => getLatestSocket().onclose({ code: 1008 }));
+  await advanceTime(0);
+
+  expect(countAccountRequests()).toBe(1);
 });

@@ -1,5 +1,5 @@
-import { focusManager, useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 
 import { useSession } from '@/context/SessionContext';
@@ -17,6 +17,7 @@ import {
   slotQueryKeys,
   subscriptionQueryKeys,
 } from '@/hooks/queryKeys';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { connectLiveUpdates } from '@/services/liveUpdates';
 import type { EventType } from '@/types/api';
@@ -62,7 +63,7 @@ export function useLiveUpdates(): void {
   const { token } = useSession();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
   const staleKeys = useRef(new Set<QueryKey>());
 
   const invalidateStaleKeys = useThrottledCallback(() => {

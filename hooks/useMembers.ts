@@ -13,6 +13,8 @@ import {
 import { useInvalidateQueries } from '@/hooks/useInvalidateQueries';
 import { fetchMembers, removeMember, updateMember } from '@/services/api/members';
 import type { Member, UpdateMemberRequest } from '@/types/api';
+import type { ChoiceOption } from '@/types/choice';
+import { getFirstName } from '@/utils/text';
 
 export function useMembers() {
   return useQuery({ queryKey: memberQueryKeys.all, queryFn: fetchMembers });
@@ -46,4 +48,21 @@ export function useRemoveMember() {
     ),
     meta: { isErrorShownInline: true },
   });
+}
+
+/** Returns the active members, labeled "You", by first name, or in full if that is ambiguous. */
+export function useMemberOptions(): ChoiceOption<string>[] {
+  const currentMemberId = useMembership().member.id;
+  const members = useActiveMembers();
+
+  function shortenName(name: string) {
+    const firstName = getFirstName(name);
+    const matches = members.filter((member) => getFirstName(member.name) === firstName);
+    return matches.length > 1 ? name : firstName;
+  }
+
+  return members.map(({ id, name }) => ({
+    value: id,
+    label: id === currentMemberId ? 'You' : shortenName(name),
+  }));
 }

@@ -1,9 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
+import { useServices } from '@/context/ServicesContext';
 import { formQueryKeys } from '@/hooks/queryKeys';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { fetchQuoteForm, replaceQuoteForm } from '@/services/api/form';
+import { fetchQrCodePng, fetchQuoteForm, replaceQuoteForm } from '@/services/api/form';
 import type { QuoteFormRequest } from '@/types/api';
 
 export function useQuoteForm() {
@@ -28,4 +29,13 @@ export function useQuoteFormDraft({ fields, thankYouText }: QuoteFormRequest, on
   const form = useForm<QuoteFormRequest>({ defaultValues: { fields, thankYouText } });
   const submitDraft = useFormSubmit(form, saveQuoteForm.mutateAsync);
   return { control: form.control, submitDraft };
+}
+
+export function useShareQrCode(url: string, filename: string) {
+  const { sharing } = useServices();
+  return useMutation({
+    // The server draws the image: on iOS, react-native-svg exports only at the on-screen size.
+    mutationFn: async () =>
+      sharing.shareFile({ filename, mimeType: 'image/png', bytes: await fetchQrCodePng(url) }),
+  });
 }

@@ -7,8 +7,9 @@ import { MoreScreen } from '@/app/settings/MoreScreen';
 import { ShareScreen } from '@/app/share/ShareScreen';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useNotificationDelivery } from '@/hooks/useNotificationDelivery';
-import { useOfflineSync } from '@/hooks/useOfflineSync';
+import { useOfflinePrefetch } from '@/hooks/useOfflinePrefetch';
 import { usePurchaseSync } from '@/hooks/usePurchaseSync';
+import { useQueueReplay } from '@/hooks/useQueueReplay';
 import { FloatingTabBar } from '@/navigation/FloatingTabBar';
 import type { TabParamList } from '@/navigation/types';
 
@@ -17,7 +18,8 @@ const Tab = createBottomTabNavigator<TabParamList>();
 /** Stays mounted while a member is signed in, so it also runs the hooks that sync their data. */
 export function MainTabs() {
   useLiveUpdates();
-  useOfflineSync();
+  useQueueReplay();
+  useOfflinePrefetch();
   useNotificationDelivery();
   usePurchaseSync();
 

@@ -47,7 +47,7 @@ export type StackParamList = {
   Insights: undefined;
   Staff: undefined;
   StaffMember: { memberId: string };
-  Integrations: undefined;
+  Integrations: { code?: string; state?: string; error?: string } | undefined;
   Subscription: undefined;
   Upgrade: { feature?: ProFeature } | undefined;
   Settings: undefined;

@@ -1,6 +1,7 @@
 import { httpClient } from '@/services/api/httpClient';
 import type { LiveEvent } from '@/types/api';
 
+const CLOSE_CODE_POLICY_VIOLATION = 1008;
 const POLL_INTERVAL_MS = 15_000;
 const INITIAL_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
@@ -22,7 +23,11 @@ export function connectLiveUpdates(token: string, handlers: LiveUpdateHandlers):
     socket = new WebSocket(httpClient.getUri({ url: '/events' }).replace(/^http/, 'ws'));
     socket.onopen = () => socket.send(JSON.stringify({ token }));
     socket.onmessage = ({ data }) => handleEvent(JSON.parse(data));
-    socket.onclose = scheduleReconnect;
+    socket.onclose = ({ code }) => {
+      // The poll gets the 401 that ends a revoked session.
+      if (code === CLOSE_CODE_POLICY_VIOLATION) handlers.onPoll();
+      scheduleReconnect();
+    };
   }
 
   function handleEvent(event: LiveEvent) {

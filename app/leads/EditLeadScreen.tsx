@@ -18,7 +18,9 @@ export function EditLeadScreen({ navigation, route }: RootScreenProps<'EditLead'
   return (
     <Screen header={<StackHeader title="Edit lead" />}>
       <QueryContent query={leadQuery}>
-        {(lead) => <LeadForm lead={lead} submitLabel="Save changes" onSubmit={saveLead} />}
+        {(lead) => (
+          <LeadForm key={lead.id} lead={lead} submitLabel="Save changes" onSubmit={saveLead} />
+        )}
       </QueryContent>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 
 import { LeadBookings } from '@/components/booking/LeadBookings';
 import { AssigneeRow } from '@/components/lead/AssigneeRow';
@@ -39,7 +39,8 @@ export function LeadDetailScreen({ navigation, route }: RootScreenProps<'LeadDet
     <Screen header={<StackHeader title="Lead" action={menu} />}>
       <QueryContent query={leadQuery}>
         {(lead) => (
-          <>
+          // A notification can change leadId. The key keeps an open sheet from editing that lead.
+          <Fragment key={lead.id}>
             <ScrollContent onRefresh={leadQuery.refetch}>
               <ReadOnlyBanner />
               <LeadProfileCard lead={lead} onRemind={openReminderSheet} />
@@ -71,7 +72,7 @@ export function LeadDetailScreen({ navigation, route }: RootScreenProps<'LeadDet
             {isReminderSheetOpen && (
               <ReminderSheet lead={lead} onClose={() => setIsReminderSheetOpen(false)} />
             )}
-          </>
+          </Fragment>
         )}
       </QueryContent>
     </Screen>

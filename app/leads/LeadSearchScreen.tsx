@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { FilteredLeadList } from '@/components/lead/FilteredLeadList';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
@@ -11,9 +10,9 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useMembership } from '@/context/MembershipContext';
+import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
 import type { RootScreenProps } from '@/navigation/types';
 
-const SEARCH_DEBOUNCE_MS = 250;
 const NO_MATCH_STATE: EmptyStateProps = {
   icon: 'search-outline',
   title: 'No matching leads',
@@ -23,7 +22,7 @@ const NO_MATCH_STATE: EmptyStateProps = {
 export function LeadSearchScreen({ navigation }: RootScreenProps<'LeadSearch'>) {
   const { isOwner } = useMembership();
   const [inputText, setInputText] = useState('');
-  const [search] = useDebounce(inputText.trim(), SEARCH_DEBOUNCE_MS);
+  const search = useDebouncedSearch(inputText);
 
   const header = (
     <StackHeader title="Search leads">

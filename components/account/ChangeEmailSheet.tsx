@@ -4,7 +4,7 @@ import { ReauthenticationField } from '@/components/account/ReauthenticationFiel
 import { EmailField } from '@/components/auth/EmailField';
 import { AppText } from '@/components/ui/AppText';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { useChangeEmail } from '@/hooks/useAccountMutations';
+import { useChangeEmail } from '@/hooks/useAccount';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import type { ChangeEmailRequest, User } from '@/types/api';
 import { showSuccessToast } from '@/utils/feedback';

@@ -4,7 +4,7 @@ import { ReauthenticationField } from '@/components/account/ReauthenticationFiel
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { AppText } from '@/components/ui/AppText';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { useChangePassword } from '@/hooks/useAccountMutations';
+import { useChangePassword } from '@/hooks/useAccount';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import type { ChangePasswordRequest, User } from '@/types/api';
 import { showSuccessToast } from '@/utils/feedback';

@@ -7,8 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconBox } from '@/components/ui/IconBox';
 import { spacing } from '@/constants/theme';
-import { useAccount } from '@/hooks/useAccount';
-import { useResendVerificationEmail } from '@/hooks/useAccountMutations';
+import { useAccount, useResendVerificationEmail } from '@/hooks/useAccount';
 import { showSuccessToast } from '@/utils/feedback';
 
 /** Asks the user to verify their email address. Renders nothing once they have. */

@@ -14,7 +14,7 @@ import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useMembership } from '@/context/MembershipContext';
 import { useCreateBooking } from '@/hooks/useBookingMutations';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useMemberOptions } from '@/hooks/useMemberOptions';
+import { useMemberOptions } from '@/hooks/useMembers';
 import { useSlotSelection } from '@/hooks/useSlotSelection';
 import type { Lead } from '@/types/api';
 import { describeCustomerNotice, formatBookingStart, needsManualNotice } from '@/utils/bookingText';

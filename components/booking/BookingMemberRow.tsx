@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useMembership } from '@/context/MembershipContext';
 import { useBookingMember } from '@/hooks/useBookingMember';
 import { useRescheduleBooking } from '@/hooks/useBookingMutations';
-import { useMemberOptions } from '@/hooks/useMemberOptions';
+import { useMemberOptions } from '@/hooks/useMembers';
 import { hasErrorCode } from '@/services/api/apiError';
 import type { Booking } from '@/types/api';
 import { showErrorToast } from '@/utils/feedback';

@@ -4,7 +4,7 @@ import { WeekCalendar } from '@/components/booking/WeekCalendar';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { spacing } from '@/constants/theme';
-import { useMemberOptions } from '@/hooks/useMemberOptions';
+import { useMemberOptions } from '@/hooks/useMembers';
 import type { SlotSelection } from '@/hooks/useSlotSelection';
 import { useToday } from '@/hooks/useToday';
 

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 
-import { LeadNotesField } from '@/components/lead/LeadNotesField';
+import { NotesField } from '@/components/notes/NotesField';
 import { FormContent } from '@/components/ui/FormContent';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { EMAIL_INPUT_PROPS } from '@/constants/inputProps';
@@ -68,7 +68,7 @@ export function LeadForm({ lead, submitLabel, onSubmit }: LeadFormProps) {
         autoCapitalize="words"
         onSubmitEditing={() => form.setFocus('notes')}
       />
-      <LeadNotesField control={form.control} name="notes" />
+      <NotesField control={form.control} name="notes" />
     </FormContent>
   );
 }

@@ -1,33 +1,17 @@
-import { useState } from 'react';
-
-import { LeadNotesSheet } from '@/components/lead/LeadNotesSheet';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { SectionHeading } from '@/components/ui/SectionHeading';
+import { NotesSection } from '@/components/notes/NotesSection';
 import { useMembership } from '@/context/MembershipContext';
+import { useUpdateLead } from '@/hooks/useLeadMutations';
 import type { Lead } from '@/types/api';
 
 export function LeadNotes({ lead }: { lead: Lead }) {
-  const { member } = useMembership();
-  const [isEditing, setIsEditing] = useState(false);
-  const editButton = !member.isReadOnly && (
-    <Button
-      variant="text"
-      label={lead.notes ? 'Edit notes' : 'Add notes'}
-      onPress={() => setIsEditing(true)}
-    />
-  );
-
+  const { isReadOnly } = useMembership().member;
+  const updateLead = useUpdateLead(lead.id);
   return (
-    <>
-      <SectionHeading title="Notes" action={editButton} />
-      <Card>
-        <AppText selectable color={lead.notes ? 'text' : 'textMuted'}>
-          {lead.notes || 'No notes yet.'}
-        </AppText>
-      </Card>
-      {isEditing && <LeadNotesSheet lead={lead} onClose={() => setIsEditing(false)} />}
-    </>
+    <NotesSection
+      notes={lead.notes}
+      sheetTitle={lead.name}
+      isReadOnly={isReadOnly}
+      onSave={updateLead.mutateAsync}
+    />
   );
 }

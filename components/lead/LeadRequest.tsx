@@ -9,7 +9,8 @@ import { spacing } from '@/constants/theme';
 import { useTimeZone } from '@/context/MembershipContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { Answer, Lead } from '@/types/api';
-import { formatDayAndTime, formatLocalDate } from '@/utils/dateFormats';
+import { formatAnswerValue } from '@/utils/answers';
+import { formatDayAndTime } from '@/utils/dateFormats';
 import { openMaps } from '@/utils/externalApps';
 import { formatLeadSource } from '@/utils/leadSource';
 
@@ -41,10 +42,6 @@ export function LeadRequest({ lead }: { lead: Lead }) {
       </RowGroup>
     </>
   );
-}
-
-function formatAnswerValue({ type, value }: Answer): string {
-  return type === 'date' ? formatLocalDate(value, 'EEE, MMM d, yyyy') : value;
 }
 
 function RequestRow({ label, value, children }: PropsWithChildren<Omit<Answer, 'type'>>) {

@@ -3,7 +3,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useTimeZone } from '@/context/MembershipContext';
-import { useRelatedLeads } from '@/hooks/useRelatedLeads';
+import { useRelatedLeads } from '@/hooks/useLeadQueries';
 import { formatFullDate } from '@/utils/dateFormats';
 import { getLeadStatus } from '@/utils/leadStatus';
 

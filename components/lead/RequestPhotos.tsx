@@ -1,6 +1,6 @@
 import { AttachmentList } from '@/components/attachment/AttachmentList';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { useRequestPhotos } from '@/hooks/useRequestPhotos';
+import { useRequestPhotos } from '@/hooks/useLeadQueries';
 
 /** A section with the photos sent with the quote request. Renders nothing when there are none. */
 export function RequestPhotos({ leadId }: { leadId: string }) {

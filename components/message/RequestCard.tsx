@@ -5,9 +5,10 @@ import { AppText } from '@/components/ui/AppText';
 import { radius, spacing, type Theme } from '@/constants/theme';
 import { useTimeZone } from '@/context/MembershipContext';
 import { useStyles } from '@/context/ThemeContext';
-import { useRequestPhotos } from '@/hooks/useRequestPhotos';
-import type { Answer, Lead } from '@/types/api';
-import { formatClockTime, formatLocalDate } from '@/utils/dateFormats';
+import { useRequestPhotos } from '@/hooks/useLeadQueries';
+import type { Lead } from '@/types/api';
+import { formatAnswerValue } from '@/utils/answers';
+import { formatClockTime } from '@/utils/dateFormats';
 import { joinDetails } from '@/utils/text';
 
 /** What the customer asked for, shown as the start of the conversation. */
@@ -16,7 +17,7 @@ export function RequestCard({ lead }: { lead: Lead }) {
   const time = formatClockTime(lead.createdAt, useTimeZone());
   const photos = useRequestPhotos(lead.id).data ?? [];
   const isManual = lead.source === 'manual';
-  const details = isManual ? lead.notes : joinDetails(...lead.answers.map(formatAnswer));
+  const details = isManual ? lead.notes : joinDetails(...lead.answers.map(formatAnswerValue));
 
   return (
     <View style={styles.card}>
@@ -29,10 +30,6 @@ export function RequestCard({ lead }: { lead: Lead }) {
       {photos.length > 0 && <AttachmentList attachments={photos} />}
     </View>
   );
-}
-
-function formatAnswer({ type, value }: Answer): string {
-  return type === 'date' ? formatLocalDate(value) : value;
 }
 
 const createStyles = ({ colors }: Theme) =>

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useMembership } from '@/context/MembershipContext';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useMemberOptions } from '@/hooks/useMemberOptions';
+import { useMemberOptions } from '@/hooks/useMembers';
 import { useCreateSchedulingLink } from '@/hooks/useSchedulingLinks';
 import type { CreateSchedulingLinkRequest, Lead } from '@/types/api';
 import { buildDurationOptions } from '@/utils/bookingDurations';

@@ -5,7 +5,7 @@ import { QrCodeCard } from '@/components/share/QrCodeCard';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
-import { useShareQrCode } from '@/hooks/useShareQrCode';
+import { useShareQrCode } from '@/hooks/useQuoteForm';
 
 interface ShareableLinkProps extends CopyableLinkProps {
   qrCodeFilename: string;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ListCell } from '@/components/ui/ListCell';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
@@ -49,6 +50,7 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item, index }) => (
         <View style={{ paddingBottom: rowGap }}>{renderItem(item, index)}</View>
       )}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
       ListFooterComponent={

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useEffect,
   useEffectEvent,
@@ -36,21 +37,23 @@ interface SheetProps extends PropsWithChildren {
 
 /** A bottom sheet, which is open while it is mounted. */
 export function Sheet(props: SheetProps) {
+  // A link or a notification can open another screen above the one that owns the sheet.
+  const isFocused = useIsFocused();
   const closeSheet = useEffectEvent(props.onClose);
 
   // This runs before the panel mounts, so a field with autoFocus opens the keyboard again.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android' || !isFocused) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isFocused]);
 
-  useOverlay(<SheetPanel {...props} />);
+  useOverlay(isFocused && <SheetPanel {...props} />);
   return null;
 }
 
@@ -107,7 +110,7 @@ const createStyles = ({ colors }: Theme) =>
       padding: spacing.lg,
       paddingBottom: spacing.sm,
     },
-    title: { flex: 1 },
+    title: { flex: 1, minWidth: 0 },
     content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
     footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   });

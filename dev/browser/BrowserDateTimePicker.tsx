@@ -1,9 +1,10 @@
+import { useState } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { radius, spacing, typography } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import type { DateTimePickerProps } from '@/services/appServices';
-import { useState } from 'react';
 
 export function BrowserDateTimePicker({
   title,

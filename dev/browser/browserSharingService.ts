@@ -1,6 +1,7 @@
+import { setStringAsync } from 'expo-clipboard';
+
 import type { SharingService } from '@/services/sharing';
 import { showSuccessToast } from '@/utils/feedback';
-import { setStringAsync } from 'expo-clipboard';
 
 export const browserSharingService: SharingService = {
   async shareText(text) {

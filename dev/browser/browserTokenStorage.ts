@@ -1,5 +1,6 @@
-import type { TokenStorage } from '@/services/tokenStorage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { TokenStorage } from '@/services/tokenStorage';
 
 const TOKEN_KEY = 'session-token';
 

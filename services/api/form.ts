@@ -1,3 +1,4 @@
+import { downloadBytes } from '@/services/api/download';
 import { httpClient } from '@/services/api/httpClient';
 import type { QuoteForm, QuoteFormRequest } from '@/types/api';
 
@@ -9,10 +10,6 @@ export async function replaceQuoteForm(request: QuoteFormRequest): Promise<Quote
   return (await httpClient.put<QuoteForm>('/form', request)).data;
 }
 
-export async function fetchQrCodePng(url: string): Promise<Uint8Array<ArrayBuffer>> {
-  const response = await httpClient.get<ArrayBuffer>('/form/qr-code', {
-    params: { url },
-    responseType: 'arraybuffer',
-  });
-  return new Uint8Array(response.data);
+export function fetchQrCodePng(url: string): Promise<Uint8Array<ArrayBuffer>> {
+  return downloadBytes('/form/qr-code', { url });
 }

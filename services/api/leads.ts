@@ -1,11 +1,13 @@
 import { httpClient } from '@/services/api/httpClient';
 import type {
   ArchiveLeadRequest,
+  Attachment,
   CreateLeadRequest,
   Lead,
   LeadCounts,
   LeadPage,
   LeadQuery,
+  RequestPhotoPage,
   UpdateLeadRequest,
 } from '@/types/api';
 
@@ -47,4 +49,8 @@ export async function deleteLead(leadId: string): Promise<void> {
 
 export async function restoreLead(leadId: string): Promise<Lead> {
   return (await httpClient.post<Lead>(`/leads/${leadId}/restore`)).data;
+}
+
+export async function fetchRequestPhotos(leadId: string): Promise<Attachment[]> {
+  return (await httpClient.get<RequestPhotoPage>(`/leads/${leadId}/photos`)).data.items;
 }

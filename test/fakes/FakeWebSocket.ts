@@ -7,7 +7,7 @@ export class FakeWebSocket {
 
   onopen?: () => void;
   onmessage?: (message: { data: string }) => void;
-  onclose?: (() => void) | null;
+  onclose?: ((event: { code: number }) => void) | null;
   send = jest.fn();
   close = jest.fn();
 

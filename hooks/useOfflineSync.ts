@@ -1,7 +1,0 @@
-import { useOfflinePrefetch } from '@/hooks/useOfflinePrefetch';
-import { useQueueReplay } from '@/hooks/useQueueReplay';
-
-export function useOfflineSync(): void {
-  useQueueReplay();
-  useOfflinePrefetch();
-}
