@@ -143,6 +143,19 @@ def test_html_only_reply_shows_new_text(html):
     assert extract_new_text(html, "text/html") == "Tuesday works"
 
 
+def test_html_only_reply_keeps_link_target():
+    html = 'Photos are <a href="https://example.com/album?a=1&amp;b=2">here</a>.'
+
+    text = extract_new_text(html, "text/html")
+
+    assert text == "Photos are here <https://example.com/album?a=1&b=2>."
+
+
+@pytest.mark.parametrize("href", ["https://example.com/", "mailto:priya@example.com"])
+def test_html_only_reply_omits_redundant_link_target(href):
+    assert extract_new_text(f'<a href="{href}">example.com</a>', "text/html") == "example.com"
+
+
 @pytest.mark.parametrize("email", PATHOLOGICAL_EMAILS.values(), ids=PATHOLOGICAL_EMAILS)
 def test_pathological_email_yields_bounded_text(email):
     reply = parse_reply(parse_mime(email))
