@@ -387,6 +387,13 @@ def upgrade() -> None:
         op.f("ix_leads_business_id_email"), "leads", ["business_id", "email"], unique=False
     )
     op.create_index(
+        op.f("ix_leads_business_id_stage_assignee_id"),
+        "leads",
+        ["business_id", "stage", "assignee_id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL AND archived_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_leads_business_id_stage_created_at_id"),
         "leads",
         ["business_id", "stage", "created_at", "id"],
@@ -406,6 +413,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
     )
     op.create_table(
         "time_off",
@@ -435,7 +443,12 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
-            ["lead_id"], ["leads.id"], name=op.f("fk_acknowledgements_lead_id"), ondelete="CASCADE"
+            ["lead_id"],
+            ["leads.id"],
+            name=op.f("fk_acknowledgements_lead_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.PrimaryKeyConstraint("business_id", "email", name=op.f("pk_acknowledgements")),
     )
@@ -445,6 +458,7 @@ def upgrade() -> None:
     op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("lead_id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("start", sa.DateTime(timezone=True), nullable=False),
@@ -473,12 +487,24 @@ def upgrade() -> None:
         ),
         sa.CheckConstraint('start < "end"', name=op.f("ck_bookings_positive_duration")),
         sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_bookings_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
             ["lead_id"], ["leads.id"], name=op.f("fk_bookings_lead_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
             ["member_id"], ["members.id"], name=op.f("fk_bookings_member_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+    )
+    op.create_index(
+        op.f("ix_bookings_business_id_start_id"),
+        "bookings",
+        ["business_id", "start", "id"],
+        unique=False,
     )
     op.create_index(op.f("ix_bookings_lead_id"), "bookings", ["lead_id"], unique=False)
     op.create_index(
@@ -491,7 +517,6 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("reminder_due_at IS NOT NULL"),
     )
-    op.create_index(op.f("ix_bookings_start_id"), "bookings", ["start", "id"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -545,6 +570,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"body": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
     )
     op.create_index(
         op.f("ix_messages_lead_id_sent_at_id"),
@@ -578,11 +604,10 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reminders_lead_id"), "reminders", ["lead_id"], unique=False)
     op.create_index(
-        op.f("ix_reminders_member_id_due_at"),
+        op.f("ix_reminders_member_id_done_due_at_id"),
         "reminders",
-        ["member_id", "due_at"],
+        ["member_id", "done", "due_at", "id"],
         unique=False,
-        postgresql_where=sa.text("NOT done"),
     )
     op.create_index(
         "uq_reminders_open",
@@ -611,6 +636,9 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_scheduling_links_lead_id"), "scheduling_links", ["lead_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_scheduling_links_member_id"), "scheduling_links", ["member_id"], unique=False
     )
     op.create_table(
         "attachments",
@@ -895,14 +923,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_lead_id"), table_name="attachments")
     op.drop_table("attachments")
+    op.drop_index(op.f("ix_scheduling_links_member_id"), table_name="scheduling_links")
     op.drop_index(op.f("ix_scheduling_links_lead_id"), table_name="scheduling_links")
     op.drop_table("scheduling_links")
     op.drop_index("uq_reminders_open", table_name="reminders", postgresql_where=sa.text("NOT done"))
-    op.drop_index(
-        op.f("ix_reminders_member_id_due_at"),
-        table_name="reminders",
-        postgresql_where=sa.text("NOT done"),
-    )
+    op.drop_index(op.f("ix_reminders_member_id_done_due_at_id"), table_name="reminders")
     op.drop_index(op.f("ix_reminders_lead_id"), table_name="reminders")
     op.drop_index(
         op.f("ix_reminders_due_at"),
@@ -916,10 +941,10 @@ def downgrade() -> None:
         table_name="messages",
         postgresql_using="gin",
         postgresql_ops={"body": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
     )
     op.drop_index(op.f("ix_messages_author_id_sent_at"), table_name="messages")
     op.drop_table("messages")
-    op.drop_index(op.f("ix_bookings_start_id"), table_name="bookings")
     op.drop_index(
         op.f("ix_bookings_reminder_due_at"),
         table_name="bookings",
@@ -927,6 +952,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_bookings_member_id_start"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_lead_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_business_id_start_id"), table_name="bookings")
     op.drop_table("bookings")
     op.drop_index(op.f("ix_acknowledgements_lead_id"), table_name="acknowledgements")
     op.drop_table("acknowledgements")
@@ -937,10 +963,16 @@ def downgrade() -> None:
         table_name="leads",
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
     )
     op.drop_index(op.f("ix_leads_first_response_reminder_due_at"), table_name="leads")
     op.drop_index(
         op.f("ix_leads_business_id_stage_created_at_id"),
+        table_name="leads",
+        postgresql_where=sa.text("deleted_at IS NULL AND archived_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_leads_business_id_stage_assignee_id"),
         table_name="leads",
         postgresql_where=sa.text("deleted_at IS NULL AND archived_at IS NULL"),
     )
