@@ -9,7 +9,7 @@ import { buildLead } from '@/test/factories/leads';
 import { buildConversation, buildMessage, buildReply } from '@/test/factories/messages';
 import { buildReminder } from '@/test/factories/reminders';
 import { emitLiveEvent } from '@/test/fakes/FakeWebSocket';
-import { buildPage, mockApi } from '@/test/mockApi';
+import { buildPage, countGetRequests, mockApi } from '@/test/mockApi';
 import { mockLeads } from '@/test/mockLeads';
 import { quitApp } from '@/test/quitApp';
 import { renderApp } from '@/test/renderApp';
@@ -126,9 +126,7 @@ describe('with a conversation that was never opened', () => {
     await emitLiveEvent({ type: 'message.received' });
     await advanceTime(60_000);
 
-    expect(mockApi.history.get.filter(({ url }) => url === '/leads/lead-1/messages')).toHaveLength(
-      1,
-    );
+    expect(countGetRequests('/leads/lead-1/messages')).toBe(1);
   });
 });
 

@@ -42,7 +42,7 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
-/** No live event announces that Pro has expired, so a refused request is the first sign of it. */
+/** Pro expires without a live event, so a `pro_required` error triggers this refetch. */
 function invalidatePlanQueries(queryClient: QueryClient): void {
   for (const queryKey of [accountQueryKeys.all, memberQueryKeys.all, subscriptionQueryKeys.all]) {
     void queryClient.invalidateQueries({ queryKey });

@@ -4,7 +4,7 @@ import { useRequiredContext } from '@/context/useRequiredContext';
 import type { Account, Business, Member } from '@/types/api';
 
 /** An account that belongs to a business. */
-export type Membership = Account & { member: Member; business: Business };
+type Membership = Account & { member: Member; business: Business };
 
 export function isMembership(account: Account | undefined): account is Membership {
   return Boolean(account?.member && account.business);

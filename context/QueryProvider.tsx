@@ -9,6 +9,9 @@ import { createQueryClient } from '@/config/reactQuery';
 import { useRequiredContext } from '@/context/useRequiredContext';
 import { monitorReachability } from '@/services/serverReachability';
 
+// By default NetInfo polls a Google URL on iOS. monitorReachability checks our server instead.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 const ClearCacheContext = createContext<(() => Promise<void>) | null>(null);
 
 export function QueryProvider({ children }: PropsWithChildren) {

@@ -1,22 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton, fillField } from './support/actions';
 import { generateEmail, PASSWORD } from './support/api';
 import { expect, openApp, test } from './support/fixtures';
-import { waitForEmail } from './support/mailbox';
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function fillField(page: Page, name: string, value: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(value);
-}
-
-async function openEmailedLink(page: Page, recipient: string, subject: string) {
-  const { text } = await waitForEmail(recipient, subject);
-  const [url] = text.match(/http\S+/) ?? [''];
-  await page.goto(url);
-}
+import { openEmailedLink } from './support/mailbox';
 
 async function requestMagicLink(page: Page, buttonLabel: string, email: string) {
   await page.goto('/');

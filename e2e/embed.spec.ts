@@ -43,7 +43,7 @@ const test = baseTest.extend<{ snippet: string; openWebsite: OpenWebsite }>({
   },
 });
 
-test('the embed saves the campaign of the page around it', async ({
+test('the embed saves the campaign of its parent page', async ({
   page,
   owner,
   snippet,

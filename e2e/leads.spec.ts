@@ -8,7 +8,7 @@ async function chooseMenuAction(page: Page, name: string) {
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
-test.describe('working a lead', () => {
+test.describe('Lead detail', () => {
   test.beforeEach(async ({ page, owner }) => {
     const lead = await createLead(owner);
     await openApp(page, owner, `/leads/${lead.id}`);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { clickButton, sendMessage } from './support/actions';
 import { createLead } from './support/api';
 import { API_URL } from './support/environment';
 import { expect, openApp, test } from './support/fixtures';
@@ -11,10 +12,9 @@ test('acceptance 4: the first message is sent and moves the lead to Contacted', 
 }) => {
   const lead = await createLead(owner);
   await openApp(page, owner, `/leads/${lead.id}`);
-  await page.getByRole('button', { name: 'Message', exact: true }).click();
+  await clickButton(page, 'Message');
 
-  await page.getByRole('textbox', { name: 'Message' }).fill('Would Wednesday suit?');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await sendMessage(page, 'Would Wednesday suit?');
 
   await expect(page.getByText('Sent', { exact: true })).toBeVisible();
   await waitForEmail(lead.email, 'Would Wednesday suit?');

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { sendMessage } from './support/actions';
 import { createLead, type Owner } from './support/api';
 import { SERVER_ENVIRONMENT } from './support/environment';
 import { expect, openApp, test } from './support/fixtures';
@@ -25,11 +26,6 @@ async function waitForPersistedLead(page: Page, leadId: string) {
   );
 }
 
-async function sendMessage(page: Page) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(MESSAGE_BODY);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
-}
-
 /** Unlike the browser's offline mode, this still lets the app's own files reload. */
 async function blockApiRequests(page: Page) {
   await page.route(
@@ -46,7 +42,7 @@ test('acceptance 11: an offline message is Pending, then Sent after reconnecting
   const lead = await openConversation(page, owner);
   await context.setOffline(true);
 
-  await sendMessage(page);
+  await sendMessage(page, MESSAGE_BODY);
   await expect(getVisibleText(page, 'Pending')).toBeVisible();
   await context.setOffline(false);
 
@@ -57,7 +53,7 @@ test('acceptance 11: an offline message is Pending, then Sent after reconnecting
 test('acceptance 11: a pending message survives a reload', async ({ page, owner }) => {
   const lead = await openConversation(page, owner);
   await blockApiRequests(page);
-  await sendMessage(page);
+  await sendMessage(page, MESSAGE_BODY);
   await expect(getVisibleText(page, 'Pending')).toBeVisible();
 
   await page.reload();
@@ -78,7 +74,7 @@ test('a lost response causes no duplicate message', async ({ page, owner }) => {
   });
   await Promise.all([
     page.waitForEvent('requestfailed', (request) => request.method() === 'POST'),
-    sendMessage(page),
+    sendMessage(page, MESSAGE_BODY),
   ]);
   await page.unrouteAll({ behavior: 'wait' });
 

@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page, Request } from '@playwright/test';
 
+import { expectNoAxeViolations } from './support/accessibility';
 import { expect, openApp, test } from './support/fixtures';
 import { waitForEmail } from './support/mailbox';
 import {
@@ -10,10 +10,6 @@ import {
   listLeads,
   sendQuoteRequest,
 } from './support/quoteForm';
-
-async function findAxeViolations(page: Page) {
-  return (await new AxeBuilder({ page }).analyze()).violations;
-}
 
 async function autofillAddress(page: Page, values: Record<string, string>) {
   const session = await page.context().newCDPSession(page);
@@ -79,7 +75,7 @@ test('browser autofill leaves the honeypot empty', async ({ page, owner }) => {
   await expect(page.getByLabel('Leave blank')).toHaveValue('');
 });
 
-test('the form weighs at most 25 kB in at most 4 requests', async ({ page, owner }) => {
+test('the form transfers at most 25 kB in at most 4 requests', async ({ page, owner }) => {
   await owner.api.patch('/business', { isPhotoUploadEnabled: true });
   const requests: Request[] = [];
   page.on('request', (request) => requests.push(request));
@@ -148,27 +144,27 @@ for (const colorScheme of ['light', 'dark'] as const) {
     });
 
     test('the form has no axe violations', async ({ page }) => {
-      expect(await findAxeViolations(page)).toEqual([]);
+      await expectNoAxeViolations(page);
     });
 
     test('the form with errors has no axe violations', async ({ page }) => {
       await getSendButton(page).click();
       await expect(page.getByText('Fill this in.')).toBeVisible();
 
-      expect(await findAxeViolations(page)).toEqual([]);
+      await expectNoAxeViolations(page);
     });
 
     test('the thank-you page has no axe violations', async ({ page }) => {
       await completeQuoteForm(page);
 
-      expect(await findAxeViolations(page)).toEqual([]);
+      await expectNoAxeViolations(page);
     });
 
     test('the not-found page has no axe violations', async ({ page }) => {
       await page.goto(`${page.url()}-unknown`);
       await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
 
-      expect(await findAxeViolations(page)).toEqual([]);
+      await expectNoAxeViolations(page);
     });
   });
 }

@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { expectNoAxeViolations } from './support/accessibility';
 import type { Owner } from './support/api';
 import { expect, openApp, test } from './support/fixtures';
 import { waitForEmail } from './support/mailbox';
@@ -29,11 +29,6 @@ async function bookAsCustomer(page: Page, owner: Owner, query?: string) {
   await submitRequest(page, owner, query);
   await openOfferedSlot(page);
   await confirmBooking(page);
-}
-
-async function expectNoViolations(page: Page) {
-  await page.waitForLoadState();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 }
 
 test.beforeEach(({ owner }) => owner.api.patch('/business', { isSelfBookingEnabled: true }));
@@ -81,15 +76,15 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
 
     await submitRequest(page, owner);
-    await expectNoViolations(page);
+    await expectNoAxeViolations(page);
 
     await openOfferedSlot(page);
-    await expectNoViolations(page);
+    await expectNoAxeViolations(page);
 
     await confirmBooking(page);
-    await expectNoViolations(page);
+    await expectNoAxeViolations(page);
 
     await page.getByRole('link', { name: 'Cancel appointment' }).click();
-    await expectNoViolations(page);
+    await expectNoAxeViolations(page);
   });
 }

@@ -2,16 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { createLead, generateEmail, type Owner } from './support/api';
 import { expect, openApp, test } from './support/fixtures';
-import { waitForEmail } from './support/mailbox';
+import { openEmailedLink } from './support/mailbox';
 
 /** Invites a staff member, joins in `page` through the emailed link, and returns the member. */
 async function joinAsStaff(page: Page, owner: Owner) {
   const email = generateEmail('luis');
   await owner.api.post('/subscription/trial');
   const member = await owner.api.post('/members/invitations', { email });
-  const { text } = await waitForEmail(email, 'Join Birch Cleaning');
 
-  await page.goto(text.match(/http\S+/)[0]);
+  await openEmailedLink(page, email, 'Join Birch Cleaning');
   await page.getByLabel('Your name').fill('Luis Ortega');
   await page.getByRole('button', { name: 'Join' }).click();
   await page.getByRole('heading', { name: 'Choose a password' }).waitFor();

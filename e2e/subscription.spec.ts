@@ -1,13 +1,9 @@
-import type { Page } from '@playwright/test';
 import { addDays, startOfHour } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 
+import { clickButton } from './support/actions';
 import { createLead } from './support/api';
 import { expect, openApp, test } from './support/fixtures';
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('acceptance 8: adding a lead opens Upgrade on the free plan', async ({ page, owner }) => {
   await openApp(page, owner);

@@ -19,7 +19,7 @@ export const subscriptionQueryKeys = {
 };
 
 export const storeQueryKeys = {
-  product: ['store', 'product'] as const,
+  offer: ['store', 'offer'] as const,
   entitlement: ['store', 'entitlement'] as const,
 };
 

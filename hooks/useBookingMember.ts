@@ -6,7 +6,7 @@ import { useMemberOptions } from '@/hooks/useMembers';
 import type { Booking } from '@/types/api';
 import { getFirstName } from '@/utils/text';
 
-/** Names who does `booking`. `label` is null for a member who sees only their own schedule. */
+/** Labels the member of `booking`. `label` is null for a user who sees only their own schedule. */
 export function useBookingMember(booking: Booking): { label: string | null; needsMember: boolean } {
   const { member } = useMembership();
   const memberOptions = useMemberOptions();

@@ -25,7 +25,7 @@ function useBookingMutation<Request>(mutationFn: (request: Request) => Promise<B
   return useMutation({
     mutationFn,
     onSuccess: (booking) => queryClient.setQueryData(bookingQueryKeys.detail(booking.id), booking),
-    // A refusal such as slot_taken also means that the cached data is stale.
+    // An error such as slot_taken also means that the cached data is stale.
     onSettled: useInvalidateQueries(
       bookingQueryKeys.all,
       slotQueryKeys.all,

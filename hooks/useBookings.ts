@@ -50,13 +50,13 @@ export function useWeekBookings(date: string) {
   const today = useToday();
   const startDate = getWeekStart(date);
   const query = useAllBookings({ startDate, endDate: addLocalDays(startDate, DAYS_PER_WEEK - 1) });
-  const upcoming = usePagedQuery(getUpcomingBookingsOptions());
+  const upcomingQuery = useBookingList({ period: 'upcoming' });
 
-  const lastCached = upcoming.hasNextPage ? upcoming.data?.at(-1) : undefined;
+  const lastCachedBooking = upcomingQuery.hasNextPage ? upcomingQuery.data?.at(-1) : undefined;
   const isDateCached =
-    date >= today && (!lastCached || date < getLocalDate(lastCached.start, timeZone));
+    date >= today && (!lastCachedBooking || date < getLocalDate(lastCachedBooking.start, timeZone));
   const canUseCache = isDateCached && (query.isPaused || query.isError);
-  return { query, bookings: query.data ?? (canUseCache ? upcoming.data : undefined) };
+  return { query, bookings: query.data ?? (canUseCache ? upcomingQuery.data : undefined) };
 }
 
 /** Starts from any cached list that holds the booking, so that it opens offline. */

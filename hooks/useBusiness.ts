@@ -9,7 +9,7 @@ export function useCreateBusiness() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: createBusiness,
-    // Also after an error: when only the response was lost, the account has its business.
+    // This also runs after an error, because the business exists if only the response was lost.
     onSettled: () => queryClient.invalidateQueries({ queryKey: accountQueryKeys.all }),
     meta: { isErrorShownInline: true },
   });

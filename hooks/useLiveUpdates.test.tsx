@@ -1,19 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '@/test/clock';
+import { buildLead } from '@/test/factories/leads';
 import { emitLiveEvent, FakeWebSocket, getLatestSocket } from '@/test/fakes/FakeWebSocket';
-import { mockApi } from '@/test/mockApi';
+import { countGetRequests, mockApi } from '@/test/mockApi';
+import { mockLeads } from '@/test/mockLeads';
 import { renderApp } from '@/test/renderApp';
 
 async function renderPipeline() {
-  const app = await renderApp();
-  await screen.findByRole('heading', { name: 'Pipeline' });
+  mockLeads(buildLead());
+  await renderApp();
+  await screen.findByText('Priya Raman');
   mockApi.resetHistory();
-  return app;
-}
-
-function countAccountRequests() {
-  return mockApi.history.get.filter(({ url }) => url === '/me').length;
 }
 
 test('sends the token in the first frame', async () => {
@@ -24,14 +22,29 @@ test('sends the token in the first frame', async () => {
   expect(getLatestSocket().send).toHaveBeenCalledWith('{"token":"session-token"}');
 });
 
-test('refetches twice for a burst of 100 events', async () => {
+test('shows a lead after its lead.created event', async () => {
   await renderPipeline();
+  mockLeads(buildLead({ id: 'lead-2', name: 'Tom Okafor' }), buildLead());
 
-  for (let index = 0; index < 100; index++) await emitLiveEvent({ type: 'account.updated' });
-  await advanceTime(2_000);
+  await emitLiveEvent({ type: 'lead.created', leadId: 'lead-2' });
 
-  expect(countAccountRequests()).toBe(2);
+  expect(await screen.findByText('Tom Okafor')).toBeOnTheScreen();
 });
+
+test.each(['/leads', '/leads/counts'])(
+  'refetches %s 3 times for a burst of 100 lead events in 2 seconds',
+  async (url) => {
+    await renderPipeline();
+
+    for (let index = 0; index < 100; index++) {
+      await emitLiveEvent({ type: 'lead.created', leadId: `lead-${index}` });
+      await advanceTime(20);
+    }
+    await advanceTime(2_000);
+
+    expect(countGetRequests(url)).toBe(3);
+  },
+);
 
 test('does not poll while the socket is ready', async () => {
   await renderPipeline();
@@ -40,7 +53,7 @@ test('does not poll while the socket is ready', async () => {
 
   await advanceTime(31_000);
 
-  expect(countAccountRequests()).toBe(0);
+  expect(countGetRequests('/me')).toBe(0);
 });
 
 test('polls every 15 seconds after the socket drops', async () => {
@@ -51,7 +64,7 @@ test('polls every 15 seconds after the socket drops', async () => {
   act(() => getLatestSocket().onclose({ code: 1006 }));
   await advanceTime(31_000);
 
-  expect(countAccountRequests()).toBe(2);
+  expect(countGetRequests('/me')).toBe(2);
 });
 
 test('reconnects after the socket drops', async () => {
@@ -69,5 +82,5 @@ test('checks the session at once when the server refuses the token', async () =>
   act(() => getLatestSocket().onclose({ code: 1008 }));
   await advanceTime(0);
 
-  expect(countAccountRequests()).toBe(1);
+  expect(countGetRequests('/me')).toBe(1);
 });

@@ -21,7 +21,7 @@ export function useThread(leadId: string) {
   return { query, messages: mergeThread(query.data ?? [], queuedMessages) };
 }
 
-/** Marks the conversation as read whenever an unread one of `messages` is in front of the user. */
+/** Marks the conversation as read while `messages` has an unread item and the screen is visible. */
 export function useMarkReadWhileVisible(leadId: string, messages: Message[]): void {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
@@ -30,7 +30,7 @@ export function useMarkReadWhileVisible(leadId: string, messages: Message[]): vo
   const { mutate: markRead } = useMutation({
     mutationFn: () => markConversationRead(leadId),
     onSuccess: useInvalidateQueries(conversationQueryKeys.all, messageQueryKeys.thread(leadId)),
-    // The unread marker that remains is enough of a report.
+    // A failure needs no toast: the conversation stays marked as unread.
     meta: { isErrorShownInline: true },
   });
 

@@ -30,7 +30,7 @@ async function startApp(
   return push;
 }
 
-async function announceNotifications(...notifications: Notification[]) {
+async function emitNotifications(...notifications: Notification[]) {
   mockApi.onGet(`${DEVICE_URL}/notifications`).reply(200, buildPage(notifications));
   await emitLiveEvent({ type: 'notification.created' });
   await advanceTime(1_000);
@@ -40,15 +40,15 @@ describe('server notifications', () => {
   test('registers the device once', async () => {
     await startApp();
 
-    await announceNotifications(buildNotification());
+    await emitNotifications(buildNotification());
 
     expect(getRequestBodies('put', DEVICE_URL)).toHaveLength(1);
   });
 
-  test('displays a notification that the socket announces', async () => {
+  test('displays a notification after a notification.created event', async () => {
     const push = await startApp();
 
-    await announceNotifications(buildNotification());
+    await emitNotifications(buildNotification());
 
     expect(push.showNotification.mock.calls).toEqual([[buildNotification()]]);
   });
@@ -56,7 +56,7 @@ describe('server notifications', () => {
   test('sends a receipt for a displayed notification', async () => {
     await startApp();
 
-    await announceNotifications(buildNotification());
+    await emitNotifications(buildNotification());
 
     expect(getRequestBodies('post', `${DEVICE_URL}/receipts`)).toEqual([
       { notificationIds: ['notification-1'] },
@@ -75,7 +75,7 @@ describe('server notifications', () => {
   test('displays nothing without permission', async () => {
     const push = await startApp('denied');
 
-    await announceNotifications(buildNotification());
+    await emitNotifications(buildNotification());
 
     expect(push.showNotification).not.toHaveBeenCalled();
   });
@@ -113,7 +113,7 @@ describe('local reminders', () => {
     const push = await startApp();
     jest.setSystemTime(new Date('2027-01-11T14:00:10Z'));
 
-    await announceNotifications(buildNotification({ id: 'reminder-1', kind: 'reminder' }));
+    await emitNotifications(buildNotification({ id: 'reminder-1', kind: 'reminder' }));
 
     expect(push.showNotification).not.toHaveBeenCalled();
   });
@@ -121,7 +121,7 @@ describe('local reminders', () => {
   test('displays the server copy of a reminder that was never scheduled', async () => {
     const push = await startApp();
 
-    await announceNotifications(buildNotification({ id: 'reminder-2', kind: 'reminder' }));
+    await emitNotifications(buildNotification({ id: 'reminder-2', kind: 'reminder' }));
 
     expect(push.showNotification).toHaveBeenCalledTimes(1);
   });

@@ -47,7 +47,7 @@ async function prefetchOfflineData(queryClient: QueryClient): Promise<void> {
 
 async function prefetchRecentThreads(queryClient: QueryClient): Promise<void> {
   const conversations = await fetchList(queryClient, getConversationListOptions({}));
-  // One request at a time leaves a weak connection free for what the user is doing.
+  // Sequential requests leave bandwidth for the queries of the visible screen.
   for (const conversation of conversations.slice(0, RECENT_THREAD_COUNT)) {
     if (isLastMessageCached(queryClient, conversation)) continue;
     await fetchList(queryClient, getThreadOptions(conversation.lead.id), { staleTime: 0 });

@@ -8,7 +8,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-export interface Page<Item> {
+interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }
@@ -19,7 +19,7 @@ type Cursor = string | undefined;
 
 export interface PagedQueryOptions<Item> extends Pick<
   UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, Cursor>,
-  'queryKey' | 'enabled' | 'placeholderData' | 'select'
+  'queryKey' | 'placeholderData' | 'select'
 > {
   fetchPage: (cursor: Cursor) => Promise<Page<Item>>;
 }

@@ -11,9 +11,7 @@ import { emitLiveEvent } from '@/test/fakes/FakeWebSocket';
 import { buildPage, getRequestBodies, mockApi } from '@/test/mockApi';
 import { quitApp } from '@/test/quitApp';
 import { renderApp } from '@/test/renderApp';
-import { renderConversation, sendMessage } from '@/test/renderConversation';
-
-const THREAD_URL = '/leads/lead-1/messages';
+import { renderConversation, sendMessage, THREAD_URL } from '@/test/renderConversation';
 
 function acceptMessage({ data }: AxiosRequestConfig): [number, object] {
   return [201, buildMessage(JSON.parse(data))];
@@ -102,7 +100,7 @@ describe('with a server that accepts messages', () => {
     expect(screen.getAllByText('First')).toHaveLength(1);
   });
 
-  test('keeps a sent message when an earlier fetch of the thread answers late', async () => {
+  test('keeps a sent message when an earlier fetch of the thread responds late', async () => {
     const { user } = await renderConversation();
     mockApi
       .onGet(THREAD_URL)

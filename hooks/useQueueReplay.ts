@@ -32,7 +32,7 @@ const EMPTY_THREAD: PagedData<Message> = {
   pageParams: [undefined],
 };
 
-/** Sends the queue's pending entries, and moves the server's answers into the query cache. */
+/** Sends the queue's pending entries, and moves the server's responses into the query cache. */
 export function useQueueReplay(): void {
   const queryClient = useQueryClient();
   const { token } = useSession();

@@ -21,7 +21,7 @@ export function useSubscription() {
 
 export function useProOffer() {
   const { billing } = useServices();
-  return useQuery({ queryKey: storeQueryKeys.product, queryFn: () => fetchProOffer(billing) });
+  return useQuery({ queryKey: storeQueryKeys.offer, queryFn: () => fetchProOffer(billing) });
 }
 
 export function useStartTrial() {
@@ -59,7 +59,7 @@ export function useRestorePurchase() {
   });
 }
 
-/** Returns a function that announces a new subscription, and resolves once the plan is refetched. */
+/** Returns a function that refetches the plan, caches `subscription` and shows `successMessage`. */
 function useCompleteUpgrade(successMessage: string) {
   const queryClient = useQueryClient();
 

@@ -41,6 +41,9 @@ import type { Account } from '@/types/api';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+// From iOS 26, a right swipe anywhere goes back by default, which conflicts with WeekStrip's swipe.
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** Declares the screens that the session allows. The first of them is the home screen. */
 export function RootStack({ account }: { account: Account | undefined }) {
   const isSignedIn = useSession().token !== null;
@@ -77,9 +80,17 @@ export function RootStack({ account }: { account: Account | undefined }) {
           <Stack.Screen name="Reminders" component={RemindersScreen} />
           <Stack.Screen name="Conversation" component={ConversationScreen} />
           <Stack.Screen name="MessageTemplates" component={MessageTemplatesScreen} />
-          <Stack.Screen name="BookAppointment" component={BookAppointmentScreen} />
+          <Stack.Screen
+            name="BookAppointment"
+            component={BookAppointmentScreen}
+            options={EDGE_SWIPE_OPTIONS}
+          />
           <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
-          <Stack.Screen name="Reschedule" component={RescheduleScreen} />
+          <Stack.Screen
+            name="Reschedule"
+            component={RescheduleScreen}
+            options={EDGE_SWIPE_OPTIONS}
+          />
           <Stack.Screen name="WorkingHours" component={WorkingHoursScreen} />
           <Stack.Screen name="TimeOff" component={TimeOffScreen} />
           <Stack.Screen name="Integrations" component={IntegrationsScreen} />

@@ -1,11 +1,32 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 
 import type { StackParamList } from '@/navigation/types';
+
+/**
+ * Returns the launch URL once, so that a restart after a render error opens the home screen.
+ * React Navigation's default returns it on every mount, and drops it if it takes over 150 ms.
+ */
+function consumeLaunchUrl(): string | null {
+  const url = getLinkingURL();
+  clearInitialURL();
+  return url;
+}
+
+function subscribeToLinks(listener: (url: string) => void): () => void {
+  const subscription = addEventListener('url', ({ url }) => {
+    // expo-linking also stores this URL as the launch URL.
+    clearInitialURL();
+    listener(url);
+  });
+  return () => subscription.remove();
+}
 
 /** The server's emails link to `leads/…`, `bookings/…`, `email-link` and `invitation`. */
 export const linking: LinkingOptions<StackParamList> = {
   prefixes: [createURL('/'), 'porchlight://'],
+  getInitialURL: consumeLaunchUrl,
+  subscribe: subscribeToLinks,
   config: {
     // Puts the tabs below a linked screen, so that Back has a destination after a cold start.
     initialRouteName: 'Tabs',

@@ -13,7 +13,7 @@ import { createMockServices } from '@/test/fakes/services';
 import { buildPage, getRequestBodies, mockApi } from '@/test/mockApi';
 import { quitApp } from '@/test/quitApp';
 import { SESSION_TOKEN } from '@/test/renderApp';
-import { renderConversation } from '@/test/renderConversation';
+import { renderConversation, THREAD_URL } from '@/test/renderConversation';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
@@ -21,7 +21,6 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: jest.fn(),
 }));
 
-const THREAD_URL = '/leads/lead-1/messages';
 const MESSAGE = { id: 'queued-message-1', body: 'We bring everything.' };
 
 beforeEach(() => {

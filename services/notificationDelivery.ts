@@ -13,7 +13,7 @@ import { createMutex } from '@/utils/mutex';
 
 // iOS discards an app's scheduled notifications beyond this count.
 const MAX_SCHEDULED_COUNT = 64;
-// After a long absence, only the newest missed notifications are displayed.
+// Only the newest notifications of a larger backlog are displayed.
 const MAX_DISPLAYED_COUNT = 10;
 // Exceeds the 7 days after which the server's nightly job purges a notification.
 const FIRED_RETENTION_DAYS = 10;

@@ -1,6 +1,7 @@
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import { localPushService } from '@/services/push';
+import { setPlatform } from '@/test/device';
 import { buildNotification } from '@/test/factories/reminders';
 
 jest.mock('expo-notifications', () => ({
@@ -35,10 +36,10 @@ test('returns the same device token on each call', async () => {
 });
 
 test('creates the Android channel before requesting permission', async () => {
-  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  setPlatform('android');
   notifications.getPermissionsAsync.mockResolvedValue({ canAskAgain: true });
 
-  await localPushService.requestPermission().finally(platform.restore);
+  await localPushService.requestPermission();
 
   expect(notifications.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
     notifications.requestPermissionsAsync.mock.invocationCallOrder[0],

@@ -1,4 +1,4 @@
-/** Detects a server that does not answer although the device has a network. */
+/** Detects a server that does not respond although the device has a network. */
 import { isTransientError } from '@/services/api/apiError';
 import { checkHealth } from '@/services/api/health';
 import { httpClient } from '@/services/api/httpClient';
@@ -18,7 +18,7 @@ export function subscribeToReachability(listener: () => void): () => void {
 }
 
 /**
- * After a transient request failure, checks /health until it answers. Only that check marks the
+ * After a transient request failure, checks /health until it responds. Only that check marks the
  * server unreachable, so one failing endpoint does not. Returns a function that stops monitoring.
  */
 export function monitorReachability(): () => void {

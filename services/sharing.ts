@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 
-export interface SharedFile {
+interface SharedFile {
   filename: string;
   mimeType: string;
   bytes: Uint8Array<ArrayBuffer>;

@@ -2,7 +2,7 @@ import MockAdapter from 'axios-mock-adapter';
 
 import { httpClient } from '@/services/api/httpClient';
 
-/** Answers the app's requests. A request without a handler gets 404. */
+/** Intercepts the app's requests. A request without a handler gets 404. */
 export const mockApi = new MockAdapter(httpClient);
 
 export function buildPage<Item>(items: Item[], nextCursor: string | null = null) {
@@ -17,4 +17,8 @@ export function getRequestBodies(method: 'post' | 'put' | 'patch' | 'delete', ur
   return mockApi.history[method]
     .filter((request) => request.url === url)
     .map((request) => request.data && JSON.parse(request.data));
+}
+
+export function countGetRequests(url: string) {
+  return mockApi.history.get.filter((request) => request.url === url).length;
 }

@@ -1,7 +1,7 @@
 import { buildPage, mockApi } from '@/test/mockApi';
 import type { Lead, LeadCounts } from '@/types/api';
 
-/** Answers the list, count and detail routes from `initialLeads`, and applies PATCH requests. */
+/** Mocks the list, count and detail routes from `initialLeads`, and applies PATCH requests. */
 export function mockLeads(...initialLeads: Lead[]) {
   const leads = initialLeads.map((lead) => ({ ...lead }));
 

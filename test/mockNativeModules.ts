@@ -18,6 +18,8 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path: string) => `porchlight://${path.replace(/^\//, '')}`,
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
 }));
 jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'America/New_York', uses24hourClock: false }]),

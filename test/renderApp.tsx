@@ -1,9 +1,9 @@
 import { render, userEvent } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { App } from '@/app/App';
 import type { AppServices } from '@/services/appServices';
 import { advanceTime } from '@/test/clock';
+import { emitLink } from '@/test/device';
 import { buildAccount } from '@/test/factories/account';
 import { createMockServices } from '@/test/fakes/services';
 import { buildPage, mockApi } from '@/test/mockApi';
@@ -31,7 +31,7 @@ export async function renderApp({
   const account = buildAccount(accountOverrides);
   mockApi.onGet('/me').reply(200, account);
   mockApi.onGet('/members').reply(200, buildPage(members ?? [account.member]));
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `porchlight://${path}` : null);
+  if (path) await emitLink(path);
 
   const services = Object.assign(createMockServices(token), serviceOverrides);
   render(<App services={services} />);

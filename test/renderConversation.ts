@@ -5,6 +5,8 @@ import { buildPage, mockApi } from '@/test/mockApi';
 import { renderApp, type RenderAppOptions } from '@/test/renderApp';
 import type { Lead, Message } from '@/types/api';
 
+export const THREAD_URL = '/leads/lead-1/messages';
+
 interface ConversationOptions extends RenderAppOptions {
   lead?: Lead;
   /** Newest first. */

@@ -29,7 +29,7 @@ export function summarizeBooking({ title, notes }: Booking): string {
   return joinDetails(title, notes.split('\n')[0]);
 }
 
-/** Returns whether the customer should hear about a change that no email can tell them. */
+/** Returns whether `booking` is upcoming and its customer has no email address to notify. */
 export function needsManualNotice(booking: Booking): boolean {
   return !booking.lead.hasEmail && isFuture(booking.start);
 }

@@ -2,13 +2,14 @@ import { Linking, Platform } from 'react-native';
 
 import { showErrorToast } from '@/utils/feedback';
 
-/** Each function resolves to whether an app opened, and tells the user if none did. */
+/** Resolves to whether an app opened. Shows `failureMessage` if no app can handle `url`. */
 async function openExternalApp(url: string, failureMessage: string): Promise<boolean> {
   try {
     await Linking.openURL(url);
     return true;
   } catch {
-    showErrorToast(failureMessage);
+    // iOS also rejects when the user cancels its call prompt, which is not a failure.
+    if (!(await Linking.canOpenURL(url))) showErrorToast(failureMessage);
     return false;
   }
 }

@@ -22,9 +22,12 @@ export function buildInstant(localDate: string, localTime: string, timeZone: str
   return fromZonedTime(`${localDate}T${localTime}`, timeZone).toISOString();
 }
 
-/** Returns `localTime` on an arbitrary day in the device's time zone. */
+/**
+ * Returns `localTime` on January 1 in the device's time zone. The year is the current one because
+ * Hermes applies today's standard offset to past dates, while the native time picker does not.
+ */
 export function parseLocalTime(localTime: string): Date {
-  return parseISO(`2001-01-01T${localTime}`);
+  return parseISO(`${new Date().getFullYear()}-01-01T${localTime}`);
 }
 
 export function addLocalDays(localDate: string, dayCount: number): string {

@@ -8,8 +8,8 @@ export function getInitials(name: string): string {
   return (first + (rest.at(-1) ?? '')).toUpperCase();
 }
 
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Joins the non-empty `parts` with a middle dot. */

@@ -11,7 +11,7 @@ export function mergeThread(messages: Message[], queuedMessages: QueuedMessage[]
   return [...unacceptedMessages.map(convertQueuedMessage).reverse(), ...messages];
 }
 
-/** Rejoins the sentences that a mail client wrapped at about 76 columns. */
+/** Rejoins the lines that a mail client wrapped at about 76 columns. */
 export function unwrapLines(text: string): string {
   return text.replace(/^(.{60,78})\n(?=\p{Ll})/gmu, '$1 ');
 }

@@ -1,5 +1,5 @@
 import { TIME_ZONES } from '@/test/factories/account';
-import { findTimeZone, searchTimeZones } from '@/utils/timeZones';
+import { findSupportedKey, findTimeZone, searchTimeZones } from '@/utils/timeZones';
 
 function searchCities(searchText: string) {
   return searchTimeZones(TIME_ZONES, searchText, 'Asia/Kolkata').map(({ city }) => city);
@@ -7,6 +7,12 @@ function searchCities(searchText: string) {
 
 test('finds a time zone by its legacy key', () => {
   expect(findTimeZone(TIME_ZONES, 'Asia/Calcutta')?.key).toBe('Asia/Kolkata');
+});
+
+test('falls back to an alias when the device lacks the key', () => {
+  const timeZone = { ...TIME_ZONES[0], key: 'Asia/Renamed' };
+
+  expect(findSupportedKey(timeZone)).toBe('Asia/Calcutta');
 });
 
 test('lists the selected and common zones before a search', () => {

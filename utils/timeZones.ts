@@ -1,3 +1,5 @@
+import { getTimezoneOffset } from 'date-fns-tz';
+
 import type { Timezone } from '@/types/api';
 
 const MAX_RESULT_COUNT = 30;
@@ -13,6 +15,11 @@ const COMMON_KEYS = [
 
 export function findTimeZone(timeZones: Timezone[], key: string): Timezone | undefined {
   return timeZones.find((timeZone) => timeZone.key === key || timeZone.aliases.includes(key));
+}
+
+/** Hermes uses the system's zone data, which may lack a newer key such as Europe/Kyiv. */
+export function findSupportedKey({ key, aliases }: Timezone): string | undefined {
+  return [key, ...aliases].find((candidate) => !Number.isNaN(getTimezoneOffset(candidate)));
 }
 
 /** Returns the zones that match every word of `searchText`, the selected and common ones first. */

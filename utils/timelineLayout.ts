@@ -16,7 +16,7 @@ export interface TimelineEntry {
   columnCount: number;
 }
 
-export interface TimelineLayout {
+interface TimelineLayout {
   dayStart: string;
   startMinute: number;
   endMinute: number;

@@ -57,7 +57,7 @@ function formatOpenDays(hours: WeeklyHours): string {
   return runs.flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run)).join(', ');
 }
 
-/** Returns an hour that follows `intervals` after a break, or the default if the day has ended. */
+/** Returns a one-hour interval after `intervals`, or DEFAULT_INTERVAL if none fits before 24:00. */
 export function suggestNextInterval(intervals: LocalInterval[]): LocalInterval {
   const startHour = Math.max(...intervals.flat().map((time) => parseInt(time, 10))) + 1;
   if (startHour > 23) return DEFAULT_INTERVAL;

@@ -40,6 +40,7 @@ export function NativeDateTimePicker({
       is24Hour: getCalendars()[0].uses24hourClock ?? undefined,
       onValueChange: (_event, date) => confirmSelection(date),
       onDismiss: onCancel,
+      onError: onCancel,
     }),
   );
 

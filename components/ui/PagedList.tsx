@@ -13,8 +13,6 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
-  /** Defaults to the query's data. */
-  items?: Item[];
   renderItem: (item: Item, index: number) => ReactElement;
   emptyState: ReactElement;
   header?: ReactElement;
@@ -28,7 +26,6 @@ interface PagedListProps<Item> {
 /** A virtualized list with paging, pull to refresh, and loading, error and empty states. */
 export function PagedList<Item extends { id: string }>({
   query,
-  items,
   renderItem,
   emptyState,
   header,
@@ -45,7 +42,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
-      data={items ?? query.data}
+      data={query.data}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
         <View style={{ paddingBottom: rowGap }}>{renderItem(item, index)}</View>

@@ -35,7 +35,10 @@ interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-/** A bottom sheet, which is open while it is mounted. */
+/**
+ * A bottom sheet, which is open while it is mounted. `children` update one commit after the caller,
+ * so a text input's state must be inside them: a stale `value` resets the native text and cursor.
+ */
 export function Sheet(props: SheetProps) {
   // A link or a notification can open another screen above the one that owns the sheet.
   const isFocused = useIsFocused();

@@ -9,8 +9,8 @@ import { radius, shadows, sizes, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/ThemeContext';
 import type { ToastAction } from '@/utils/feedback';
 
-// Places the toast below the header's buttons, so that they stay reachable.
-const HEADER_CLEARANCE = sizes.touchTarget + spacing.xxl;
+// Positions the toast below the header's buttons, so that they stay reachable.
+const TOP_OFFSET = sizes.touchTarget + spacing.xxl;
 
 const TOAST_CONFIG: ToastConfig = {
   success: (params) => <ToastMessage {...params} />,
@@ -18,7 +18,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + TOP_OFFSET} />;
 }
 
 function ToastMessage({

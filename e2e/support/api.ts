@@ -25,7 +25,7 @@ export function createApiClient(token?: string) {
       body: body && JSON.stringify(body),
     });
     if (!response.ok) {
-      throw new Error(`${method} ${path} answered ${response.status}: ${await response.text()}`);
+      throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
     }
     return response.status === 204 ? undefined : response.json();
   }

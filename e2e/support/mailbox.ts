@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { createApiClient } from './api';
 
@@ -18,4 +18,12 @@ export async function waitForEmail(recipient: string, phrase: string): Promise<M
 
   await expect.poll(findEmail, { message: `email to ${recipient} with "${phrase}"` }).toBeDefined();
   return findEmail();
+}
+
+/** Opens the first URL in the email that waitForEmail returns. */
+export async function openEmailedLink(page: Page, recipient: string, phrase: string) {
+  const { text } = await waitForEmail(recipient, phrase);
+  const url = text.match(/http\S+/)?.[0];
+  if (!url) throw new Error(`Email to ${recipient} with "${phrase}" contains no URL`);
+  await page.goto(url);
 }

@@ -1,6 +1,6 @@
 import type { ErrorBody } from '@/types/api';
 
-/** The server answered with an error. `message` is written for the user. */
+/** The server responded with an error status. `message` is written for the user. */
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
