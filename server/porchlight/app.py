@@ -2,6 +2,7 @@ from pathlib import Path
 
 from flask import Flask
 from jinja2 import StrictUndefined
+from pydantic_core import from_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 from werkzeug.utils import find_modules, import_string
 
@@ -20,6 +21,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # Every module directly inside these packages defines `blueprint`.
 BLUEPRINT_PACKAGES = ("porchlight.api", "porchlight.pages", "porchlight.commands")
 MAX_REQUEST_BYTES = 1024 * 1024
+DATABASE_CONNECT_TIMEOUT_SECONDS = 5
 
 
 def create_app(settings: Settings, services: Services) -> Flask:
@@ -28,9 +30,16 @@ def create_app(settings: Settings, services: Services) -> Flask:
         SECRET_KEY=settings.secret_key.get_secret_value(),
         MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
         SEND_FILE_MAX_AGE_DEFAULT=3600,
+        # The default gzip level, 6, takes twice as long for a list that is a tenth smaller.
+        COMPRESS_LEVEL=1,
         SQLALCHEMY_DATABASE_URI=settings.database_url,
         # hide_parameters keeps tokens and message bodies out of logged database errors.
-        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_pre_ping": True,
+            "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
+            "hide_parameters": True,
+            "json_deserializer": from_json,
+        },
         RATELIMIT_STORAGE_URI=str(settings.redis_url),
         RATELIMIT_STORAGE_OPTIONS={"socket_timeout": REDIS_TIMEOUT_SECONDS},
         # Any origin is safe because the WebSocket authenticates by token, not by cookie.

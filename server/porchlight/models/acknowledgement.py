@@ -1,8 +1,10 @@
 from datetime import datetime
+from uuid import UUID
 
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from porchlight.models.base import Base, BusinessId, LeadId
+from porchlight.models.base import Base, BusinessId
 
 
 class Acknowledgement(Base):
@@ -12,6 +14,10 @@ class Acknowledgement(Base):
 
     business_id: Mapped[BusinessId] = mapped_column(primary_key=True)
     email: Mapped[str] = mapped_column(primary_key=True)
-    # Purging the lead deletes the address here too.
-    lead_id: Mapped[LeadId] = mapped_column(index=True)
+    # Purging the lead deletes the address here too. The check is deferred because this row is
+    # written before its lead.
+    lead_id: Mapped[UUID] = mapped_column(
+        ForeignKey("leads.id", ondelete="CASCADE", deferrable=True, initially="DEFERRED"),
+        index=True,
+    )
     sent_at: Mapped[datetime]

@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import DateTime, Enum, ForeignKey, Index, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from porchlight.clock import get_current_time
@@ -20,6 +20,17 @@ NAMING_CONVENTION = {
 
 def list_enum_values(enum_class: type[StrEnum]) -> list[str]:
     return [member.value for member in enum_class]
+
+
+def build_trigram_index(column_name: str) -> Index:
+    return Index(
+        None,
+        column_name,
+        postgresql_using="gin",
+        postgresql_ops={column_name: "gin_trgm_ops"},
+        # In kilobytes. Every search scans the pending entries, which by default grow to 4 MB.
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
 
 
 class Base(DeclarativeBase):

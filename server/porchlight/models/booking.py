@@ -2,13 +2,22 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, Index, and_, column, func, text
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    Index,
+    SQLColumnExpression,
+    and_,
+    column,
+    func,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from porchlight.clock import get_current_time
 from porchlight.intervals import Interval
-from porchlight.models.base import Base, CreationTime, LeadId, MemberId, PrimaryKey
+from porchlight.models.base import Base, BusinessId, CreationTime, LeadId, MemberId, PrimaryKey
 from porchlight.models.lead import Lead
 from porchlight.models.member import Member
 
@@ -34,11 +43,12 @@ class Booking(Base):
             name="ex_bookings_overlap",
         ),
         Index(None, "member_id", "start"),
-        Index(None, "start", "id"),
+        Index(None, "business_id", "start", "id"),
         Index(None, "reminder_due_at", postgresql_where=text("reminder_due_at IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
+    business_id: Mapped[BusinessId]
     lead_id: Mapped[LeadId] = mapped_column(index=True)
     member_id: Mapped[MemberId]
     start: Mapped[datetime]
@@ -69,7 +79,9 @@ class Booking(Base):
         return self.start < get_current_time()
 
 
-def build_ends_after_condition(instant: datetime) -> ColumnElement[bool]:
+def build_ends_after_condition(
+    instant: datetime | SQLColumnExpression[datetime],
+) -> ColumnElement[bool]:
     # The redundant lower bound on start lets PostgreSQL use an index on that column.
     earliest_start = instant - timedelta(minutes=MAX_DURATION_MINUTES)
     return and_(Booking.end > instant, Booking.start > earliest_start)

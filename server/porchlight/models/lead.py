@@ -10,7 +10,14 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from porchlight.clock import get_current_time
 from porchlight.formatting import format_day
-from porchlight.models.base import Base, BusinessId, CreationTime, MemberId, PrimaryKey
+from porchlight.models.base import (
+    Base,
+    BusinessId,
+    CreationTime,
+    MemberId,
+    PrimaryKey,
+    build_trigram_index,
+)
 from porchlight.models.business import Business
 from porchlight.models.form_field import FieldType
 from porchlight.models.member import Member
@@ -84,12 +91,9 @@ class Lead(Base):
         Index(None, "assignee_id", "stage", "created_at", "id", postgresql_where=IS_IN_PIPELINE),
         Index(None, "business_id", "archived_at", "id", postgresql_where="archived_at IS NOT NULL"),
         Index(None, "business_id", "deleted_at", "id", postgresql_where="deleted_at IS NOT NULL"),
-        Index(
-            None,
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        ),
+        # Serves the counts. Its keys repeat, so PostgreSQL deduplicates it to a few pages.
+        Index(None, "business_id", "stage", "assignee_id", postgresql_where=IS_IN_PIPELINE),
+        build_trigram_index("search_text"),
     )
 
     id: Mapped[PrimaryKey]

@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from porchlight.models.attachment import Attachment
-from porchlight.models.base import Base, CreationTime, LeadId, PrimaryKey
+from porchlight.models.base import Base, CreationTime, LeadId, PrimaryKey, build_trigram_index
 from porchlight.models.lead import Lead
 from porchlight.models.member import Member
 
@@ -31,7 +31,7 @@ class Message(Base):
         UniqueConstraint("lead_id", "email_digest"),
         Index(None, "lead_id", "sent_at", "id"),
         Index(None, "author_id", "sent_at"),
-        Index(None, "body", postgresql_using="gin", postgresql_ops={"body": "gin_trgm_ops"}),
+        build_trigram_index("body"),
     )
 
     id: Mapped[PrimaryKey]

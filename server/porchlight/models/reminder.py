@@ -12,7 +12,7 @@ class Reminder(Base):
     __tablename__ = "reminders"
     __table_args__ = (
         Index("uq_reminders_open", "lead_id", unique=True, postgresql_where=text("NOT done")),
-        Index(None, "member_id", "due_at", postgresql_where=text("NOT done")),
+        Index(None, "member_id", "done", "due_at", "id"),
         Index(None, "due_at", postgresql_where=text("NOT done AND NOT is_sent")),
     )
 

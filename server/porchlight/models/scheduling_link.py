@@ -18,7 +18,7 @@ class SchedulingLink(Base):
     token_hash: Mapped[str] = mapped_column(primary_key=True)
     lead_id: Mapped[LeadId] = mapped_column(index=True)
     # None for a link on the thank-you page, which follows the lead's assignee.
-    member_id: Mapped[MemberId | None]
+    member_id: Mapped[MemberId | None] = mapped_column(index=True)
     duration_minutes: Mapped[int]
     expires_at: Mapped[datetime]
 

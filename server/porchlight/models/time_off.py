@@ -4,7 +4,7 @@ from sqlalchemy import CheckConstraint, Index, func, select
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from porchlight.models.base import Base, MemberId, PrimaryKey
-from porchlight.models.booking import Booking, BookingStatus
+from porchlight.models.booking import Booking, BookingStatus, build_ends_after_condition
 from porchlight.models.member import Member
 
 
@@ -26,7 +26,7 @@ class TimeOff(Base):
             Booking.member_id == member_id,
             Booking.status == BookingStatus.SCHEDULED,
             Booking.start < end,
-            Booking.end > start,
+            build_ends_after_condition(start),
         )
         .correlate_except(Booking)
         .scalar_subquery()

@@ -1,15 +1,13 @@
-"""Loads what occupies a member's time, to list free slots and to check a booking's interval."""
+"""Lists a member's free slots, and checks a booking's interval."""
 
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
-
 from porchlight.clock import get_current_time
 from porchlight.errors import ConflictError, InvalidFieldsError
 from porchlight.intervals import Interval, convert_date_range, expand_working_hours, merge_intervals
-from porchlight.models import Booking, BookingStatus, Member, MemberStatus, TimeOff, db
-from porchlight.models.booking import build_ends_after_condition
+from porchlight.models import Member, MemberStatus
+from porchlight.operations.blocked_time import load_blocked_time
 from porchlight.operations.busy_times import get_busy_intervals
 from porchlight.operations.pagination import Page
 from porchlight.operations.visibility import get_visible_member
@@ -54,14 +52,10 @@ def find_free_slots(
         return []
     business = member.business
     period = convert_date_range(start_date, end_date, business.zone_info)
-    blocked_intervals = [
-        *_list_booked_intervals(member, period, business.buffer_minutes, exclude_booking_id),
-        *_list_time_off_intervals(member, period),
-        *get_busy_intervals(member, period),
-    ]
+    blocked_time = load_blocked_time(member, period, business.buffer_minutes, exclude_booking_id)
     return compute_slots(
         expand_working_hours(member.hours, business.zone_info, start_date, end_date),
-        blocked_intervals,
+        [*blocked_time.bookings, *blocked_time.time_off, *get_busy_intervals(member, period)],
         step_minutes=business.slot_minutes,
         duration_minutes=duration_minutes or business.slot_minutes,
         now=get_current_time(),
@@ -79,18 +73,21 @@ def require_availability(
     if member.status is not MemberStatus.ACTIVE:
         raise InvalidFieldsError({"memberId": "Choose someone who is on the team."})
     buffer_minutes = 0 if allow_outside_hours else member.business.buffer_minutes
-    if _list_booked_intervals(member, interval, buffer_minutes, exclude_booking_id):
+    blocked_time = load_blocked_time(member, interval, buffer_minutes, exclude_booking_id)
+    if blocked_time.bookings:
         raise SlotTakenError
     if not allow_outside_hours:
-        _require_working_time(member, interval)
+        _require_working_time(member, interval, blocked_time.time_off)
 
 
-def _require_working_time(member: Member, interval: Interval) -> None:
+def _require_working_time(
+    member: Member, interval: Interval, overlapping_time_off: list[Interval]
+) -> None:
     if interval.start < get_current_time():
         raise OutsideHoursError({"start": "That time has passed."})
     if not _is_within_hours(member, interval):
         raise OutsideHoursError({"start": "That time is outside working hours."})
-    if _list_time_off_intervals(member, interval):
+    if overlapping_time_off:
         raise OutsideHoursError({"start": "That time falls in time off."})
 
 
@@ -100,29 +97,3 @@ def _is_within_hours(member: Member, interval: Interval) -> bool:
     end_date = interval.end.astimezone(zone).date()
     working_intervals = expand_working_hours(member.hours, zone, start_date, end_date)
     return any(working.contains(interval) for working in merge_intervals(working_intervals))
-
-
-def _list_booked_intervals(
-    member: Member, period: Interval, buffer_minutes: int, exclude_booking_id: UUID | None
-) -> list[Interval]:
-    """Return the scheduled bookings, extended by `buffer_minutes`, that overlap `period`."""
-    buffered_period = period.add_buffer(buffer_minutes)
-    rows = db.session.execute(
-        select(Booking.start, Booking.end).where(
-            Booking.member_id == member.id,
-            Booking.status == BookingStatus.SCHEDULED,
-            Booking.id != exclude_booking_id,
-            Booking.start < buffered_period.end,
-            build_ends_after_condition(buffered_period.start),
-        )
-    )
-    return [Interval.from_instants(start, end).add_buffer(buffer_minutes) for start, end in rows]
-
-
-def _list_time_off_intervals(member: Member, period: Interval) -> list[Interval]:
-    rows = db.session.execute(
-        select(TimeOff.start, TimeOff.end).where(
-            TimeOff.member_id == member.id, TimeOff.start < period.end, TimeOff.end > period.start
-        )
-    )
-    return [Interval.from_instants(start, end) for start, end in rows]

@@ -6,7 +6,8 @@ from porchlight.clock import get_current_time
 from porchlight.integrations.push import PushService
 from porchlight.models import Booking, BookingStatus, Lead, Member, Stage, db
 from porchlight.operations.booking_emails import queue_cancellation_email
-from porchlight.operations.booking_notifications import announce_booking_change
+from porchlight.operations.booking_notifications import notify_booking_change
+from porchlight.operations.calendar_sync import request_calendar_sync
 from porchlight.operations.row_locks import lock_rows
 from porchlight.operations.stages import set_stage
 
@@ -25,7 +26,8 @@ def cancel_booking(
     booking.reminder_due_at = None
     if lead.stage is Stage.BOOKED and not _has_scheduled_booking(lead):
         set_stage(lead, Stage.FOLLOWUP, actor)
-    announce_booking_change(push, booking, actor, "Booking canceled")
+    request_calendar_sync(booking)
+    notify_booking_change(push, booking, actor, "Booking canceled")
     if should_email_customer:
         queue_cancellation_email(booking)
 

@@ -19,9 +19,10 @@ from porchlight.operations.booking_emails import (
     queue_move_email,
 )
 from porchlight.operations.booking_notifications import (
-    announce_booking_change,
+    notify_booking_change,
     notify_previous_member,
 )
+from porchlight.operations.calendar_sync import request_calendar_sync, request_initial_calendar_sync
 from porchlight.operations.lead_archive import clear_archive
 from porchlight.operations.stages import set_stage
 
@@ -43,6 +44,7 @@ def add_booking(
     require_availability(member, interval, allow_outside_hours=allow_outside_hours)
     booking = Booking(
         id=booking_id or uuid4(),
+        business_id=lead.business_id,
         lead=lead,
         member=member,
         start=interval.start,
@@ -52,12 +54,13 @@ def add_booking(
         reminder_due_at=compute_reminder_time(interval.start),
     )
     _save_booking(booking)
+    request_initial_calendar_sync(booking)
 
     clear_archive(lead)
     set_stage(lead, Stage.BOOKED, actor)
-    announce_booking_change(push, booking, actor, "New booking")
     if should_email_customer:
         queue_confirmation_email(booking)
+    notify_booking_change(push, booking, actor, "New booking")
     return booking
 
 
@@ -84,11 +87,12 @@ def move_booking(
         booking.icalendar_sequence += 1
         booking.reminder_due_at = compute_reminder_time(interval.start)
     _save_booking(booking)
+    request_calendar_sync(booking)
 
     if member is previous_member:
-        announce_booking_change(push, booking, actor, "Booking moved")
+        notify_booking_change(push, booking, actor, "Booking moved")
     else:
-        announce_booking_change(push, booking, actor, "New booking")
+        notify_booking_change(push, booking, actor, "New booking")
         notify_previous_member(push, booking, actor, previous_member)
     if is_time_changed and should_email_customer:
         queue_move_email(booking)

@@ -9,7 +9,7 @@ from porchlight.clock import get_current_time
 from porchlight.errors import ConflictError, ForbiddenError
 from porchlight.integrations.push import PushService
 from porchlight.intervals import Interval, convert_local_time
-from porchlight.models import Booking, BookingStatus, Business, Member, db
+from porchlight.models import Booking, BookingStatus, Business, Lead, Member, db
 from porchlight.models.booking import build_ends_after_condition
 from porchlight.operations.assignment import assign_lead
 from porchlight.operations.booking_cancellation import cancel_booking
@@ -32,13 +32,20 @@ from porchlight.schemas.bookings import (
     RescheduleBookingRequest,
 )
 
+LIST_LOAD_OPTIONS = (
+    contains_eager(Booking.lead).load_only(
+        Lead.name, Lead.email, Lead.phone, Lead.address, Lead.assignee_id
+    ),
+    joinedload(Booking.member).load_only(Member.name, Member.status),
+)
+
 
 def list_bookings(actor: Member, query: BookingQuery) -> Page[Booking]:
     """Return scheduled bookings, earliest first, or latest first for the past period."""
     statement = (
         select_visible_bookings(actor)
         .where(*_build_filters(actor.business, query))
-        .options(contains_eager(Booking.lead), joinedload(Booking.member, innerjoin=True))
+        .options(*LIST_LOAD_OPTIONS)
     )
     is_ascending = query.period is not BookingPeriod.PAST
     return fetch_page(statement, query, Booking.start, Booking.id, is_ascending=is_ascending)
@@ -46,8 +53,7 @@ def list_bookings(actor: Member, query: BookingQuery) -> Page[Booking]:
 
 def create_booking(push: PushService, actor: Member, request: CreateBookingRequest) -> Booking:
     """Create a booking, or return the one that an earlier request with this id created."""
-    member = get_visible_member(actor, request.member_id)
-    lock_rows(member)
+    member = get_visible_member(actor, request.member_id, for_update=True)
     lead = get_visible_lead(actor, request.lead_id, for_update=True)
     require_write_access(actor)
 

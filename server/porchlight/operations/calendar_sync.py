@@ -11,6 +11,12 @@ from porchlight.integrations.task_queue import TaskName, enqueue_task
 from porchlight.models import Booking, BookingStatus, CalendarStatus, CalendarSync, Lead, Member, db
 
 
+def request_initial_calendar_sync(booking: Booking) -> None:
+    """Sync a new `booking`. No calendar holds it yet, so a disconnected member needs no query."""
+    if booking.member.calendar_status is not CalendarStatus.DISCONNECTED:
+        request_calendar_sync(booking)
+
+
 def request_calendar_sync(booking: Booking) -> None:
     """Sync `booking` to its member's calendar, and to any other that may still hold its event."""
     db.session.flush()

@@ -11,13 +11,19 @@ from porchlight.integrations.events import EventType
 from porchlight.models import Conversation, Lead, Member, Message, db
 from porchlight.operations.lead_search import build_search_condition
 from porchlight.operations.live_events import publish_lead_event
-from porchlight.operations.pagination import Page, fetch_page
+from porchlight.operations.pagination import Page, add_page_bounds, fetch_page
 from porchlight.operations.recipients import get_lead_recipient
 from porchlight.operations.visibility import build_lead_visibility, get_visible_lead
 from porchlight.schemas.conversations import ConversationQuery
 
-# Keeps a search for a common word from sorting every conversation.
-MAX_SEARCH_MATCH_COUNT = 500
+INBOX_LOAD_OPTIONS = (
+    contains_eager(Conversation.lead).joinedload(Lead.open_reminder),
+    joinedload(Conversation.last_message)
+    .load_only(Message.direction, Message.status, Message.body, Message.sent_at)
+    .joinedload(Message.author)
+    .load_only(Member.name),
+)
+SORT_COLUMNS = (Conversation.last_message_at, Conversation.id)
 
 
 @dataclass(frozen=True)
@@ -32,12 +38,11 @@ class InboxEntry:
 
 def list_conversations(member: Member, query: ConversationQuery) -> Page[InboxEntry]:
     statement = _select_conversations(member, is_unread=query.is_unread).options(
-        contains_eager(Conversation.lead).selectinload(Lead.open_reminder),
-        joinedload(Conversation.last_message).joinedload(Message.author),
+        *INBOX_LOAD_OPTIONS
     )
     if query.search:
-        statement = statement.where(_build_conversation_search(member, query.search))
-    page = fetch_page(statement, query, Conversation.last_message_at, Conversation.id)
+        statement = statement.where(_build_conversation_search(member, query))
+    page = fetch_page(statement, query, *SORT_COLUMNS)
     entries = [_build_inbox_entry(member, conversation) for conversation in page.items]
     return Page(entries, page.next_cursor)
 
@@ -88,21 +93,19 @@ def _select_conversations(member: Member, *, is_unread: bool) -> Select[Conversa
     return statement
 
 
-def _build_conversation_search(member: Member, search: str) -> ColumnElement[bool]:
+def _build_conversation_search(member: Member, query: ConversationQuery) -> ColumnElement[bool]:
     """Match the customer's details or any message. Unlike OR, UNION uses both trigram indexes."""
-    newest_lead_ids = (
-        select(Lead.id)
-        .where(build_lead_visibility(member))
-        .order_by(Lead.created_at.desc())
-        .limit(MAX_SEARCH_MATCH_COUNT)
+    conversations = _select_conversations(member, is_unread=query.is_unread)
+    page_ids = add_page_bounds(
+        conversations.with_only_columns(Conversation.id), query, *SORT_COLUMNS
     )
     has_matching_message = exists().where(
-        Message.lead_id == Lead.id, Message.body.icontains(search, autoescape=True)
+        Message.lead_id == Lead.id, Message.body.icontains(query.search, autoescape=True)
     )
-    return Conversation.lead_id.in_(
+    return Conversation.id.in_(
         union(
-            newest_lead_ids.where(build_search_condition(search)),
-            newest_lead_ids.where(has_matching_message),
+            page_ids.where(build_search_condition(query.search)),
+            page_ids.where(has_matching_message),
         )
     )
 

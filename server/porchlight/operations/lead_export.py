@@ -9,20 +9,9 @@ from porchlight.integrations.spreadsheet import BYTE_ORDER_MARK, format_csv_rows
 from porchlight.models import Lead, LeadSource, Member, Stage, db
 from porchlight.operations.permissions import require_owner
 from porchlight.operations.visibility import build_lead_visibility, select_visible_leads
+from porchlight.schemas.submissions import CAMPAIGN_PARAMETERS
 
 BATCH_SIZE = 500
-CAMPAIGN_KEYS = [
-    "utm_source",
-    "utm_medium",
-    "utm_campaign",
-    "utm_term",
-    "utm_content",
-    "gclid",
-    "gbraid",
-    "wbraid",
-    "fbclid",
-    "msclkid",
-]
 FIXED_HEADERS = [
     "Name",
     "Email",
@@ -61,7 +50,7 @@ def _list_answer_labels(member: Member) -> Sequence[str]:
 
 
 def _generate_csv_chunks(member: Member, answer_labels: Sequence[str]) -> Iterator[str]:
-    headers = ["Received", *FIXED_HEADERS, *map(protect_text, answer_labels), *CAMPAIGN_KEYS]
+    headers = ["Received", *FIXED_HEADERS, *map(protect_text, answer_labels), *CAMPAIGN_PARAMETERS]
     yield BYTE_ORDER_MARK + format_csv_rows([headers])
 
     statement = select_visible_leads(member).order_by(Lead.created_at.desc(), Lead.id.desc())
@@ -81,7 +70,7 @@ def _build_row(member: Member, lead: Lead, answer_labels: Sequence[str]) -> list
         SOURCE_LABELS[lead.source],
         lead.notes,
         *(_join_answers(lead, label) for label in answer_labels),
-        *((lead.utm or {}).get(key) for key in CAMPAIGN_KEYS),
+        *((lead.utm or {}).get(key) for key in CAMPAIGN_PARAMETERS),
     ]
     received_at = lead.created_at.astimezone(member.business.zone_info)
     return [f"{received_at:%Y-%m-%d %H:%M}", *map(protect_text, text_cells)]

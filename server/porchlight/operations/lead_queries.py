@@ -18,6 +18,7 @@ from porchlight.schemas.base import PageQuery
 from porchlight.schemas.leads import LeadQuery
 
 DELETED_LEAD_RETENTION = timedelta(days=30)
+LOAD_OPEN_REMINDER = joinedload(Lead.open_reminder)
 
 
 def list_leads(member: Member, query: LeadQuery) -> Page[Lead]:
@@ -60,4 +61,4 @@ def list_related_leads(member: Member, lead_id: UUID, query: PageQuery) -> Page[
 
 def _select_leads_with_reminders(member: Member, *, is_deleted: bool = False) -> Select[Lead]:
     statement = select_visible_leads(member, is_deleted=is_deleted)
-    return statement.options(joinedload(Lead.open_reminder))
+    return statement.options(LOAD_OPEN_REMINDER)

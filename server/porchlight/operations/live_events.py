@@ -26,7 +26,7 @@ def publish_booking_changed(booking: Booking) -> None:
 
 
 def publish_account_updated(business_id: UUID) -> None:
-    """Announce a change to the business, its plan or its members."""
+    """Publish a change to the business, its plan or its members."""
     member_ids = db.session.scalars(
         select(Member.id).where(
             Member.business_id == business_id, Member.status == MemberStatus.ACTIVE

@@ -10,6 +10,7 @@ from porchlight.integrations.push import PushService
 from porchlight.models import Lead, Message, MessageStatus, NotificationKind, Stage, db
 from porchlight.operations.live_events import publish_message_event
 from porchlight.operations.recipients import notify_lead_recipient
+from porchlight.operations.row_locks import lock_rows
 from porchlight.operations.stages import record_first_response, set_stage
 
 
@@ -55,7 +56,7 @@ def mark_message_failed(push: PushService, message: Message, reason: FailureReas
 
 def _lock_lead(message: Message) -> Lead:
     """Lock the lead of `message`, and reload the status that the lock protects."""
-    db.session.refresh(message.lead, with_for_update={"key_share": True})
+    lock_rows(message.lead)
     db.session.refresh(message, ["status"])
     return message.lead
 

@@ -8,7 +8,8 @@ from typing import Generic, TypeVar
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy import Select, tuple_
+from sqlalchemy.orm import InstrumentedAttribute
 
 from porchlight.errors import InvalidFieldsError
 from porchlight.models import db
@@ -29,11 +30,29 @@ class Page(Generic[Item]):
 def fetch_page(
     statement: Select[Item],
     query: PageQuery,
-    time_column: SQLColumnExpression[datetime | None],
-    id_column: SQLColumnExpression[UUID],
+    time_column: InstrumentedAttribute[datetime | None],
+    id_column: InstrumentedAttribute[UUID],
     *,
     is_ascending: bool = False,
 ) -> Page[Item]:
+    statement = add_page_bounds(statement, query, time_column, id_column, is_ascending=is_ascending)
+    rows = db.session.scalars(statement).all()
+    items = rows[: query.limit]
+    if len(rows) <= query.limit:
+        return Page(items)
+    last_time, last_id = (getattr(items[-1], column.key) for column in (time_column, id_column))
+    return Page(items, _encode_cursor(last_time, last_id))
+
+
+def add_page_bounds(
+    statement: Select[Item],
+    query: PageQuery,
+    time_column: InstrumentedAttribute[datetime | None],
+    id_column: InstrumentedAttribute[UUID],
+    *,
+    is_ascending: bool = False,
+) -> Select[Item]:
+    """Restrict `statement` to the requested page, plus one row that reveals a next page."""
     sort_columns = (time_column, id_column)
     if query.cursor:
         sort_key, cursor_key = tuple_(*sort_columns), _decode_cursor(query.cursor)
@@ -41,15 +60,7 @@ def fetch_page(
             sort_key > cursor_key if is_ascending else sort_key < cursor_key
         )
     ordering = [column.asc() if is_ascending else column.desc() for column in sort_columns]
-
-    rows = db.session.execute(
-        statement.add_columns(*sort_columns).order_by(*ordering).limit(query.limit + 1)
-    ).all()
-    items = [row[0] for row in rows[: query.limit]]
-    if len(rows) <= query.limit:
-        return Page(items)
-    _, last_time, last_id = rows[query.limit - 1]
-    return Page(items, _encode_cursor(last_time, last_id))
+    return statement.order_by(*ordering).limit(query.limit + 1)
 
 
 def _encode_cursor(time: datetime, row_id: UUID) -> str:

@@ -27,6 +27,7 @@ from porchlight.operations.lead_archive import clear_archive
 from porchlight.operations.live_events import publish_message_event
 from porchlight.operations.outbox import queue_member_email
 from porchlight.operations.recipients import get_lead_recipient, notify_lead_recipient
+from porchlight.operations.row_locks import lock_rows
 
 UNREAD_EMAIL_DELAY = timedelta(minutes=5)
 UNREAD_EMAIL_BATCH_SIZE = 500
@@ -35,7 +36,7 @@ MAX_REPLIES_PER_EMAIL = 5
 
 def add_reply(push: PushService, lead: Lead, reply: Reply) -> None:
     """Add `reply` to the conversation of `lead`, unless it is there. Does not commit."""
-    db.session.refresh(lead, with_for_update={"key_share": True})
+    lock_rows(lead)
     if _is_redelivery(lead, reply):
         return
 

@@ -3,7 +3,8 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, select
+from sqlalchemy.orm import joinedload
 
 from porchlight.clock import get_current_time
 from porchlight.crypto import generate_token, hash_token
@@ -29,6 +30,20 @@ MANAGEMENT_PATH = "/appointment"
 SCHEDULING_LINK_LIFETIME = timedelta(days=14)
 # Until an expired link is purged, its page can name the business to contact.
 EXPIRED_LINK_RETENTION = timedelta(days=90)
+
+SCHEDULING_LINK_QUERY = (
+    select(SchedulingLink)
+    .where(SchedulingLink.token_hash == bindparam("token_hash"))
+    .options(
+        joinedload(SchedulingLink.lead).joinedload(Lead.business), joinedload(SchedulingLink.member)
+    )
+)
+BOOKING_BY_TOKEN_QUERY = (
+    select(Booking)
+    .join(BookingManagementLink)
+    .where(BookingManagementLink.token_hash == bindparam("token_hash"))
+    .options(joinedload(Booking.lead).joinedload(Lead.business), joinedload(Booking.member))
+)
 
 
 class ExpiredLinkError(RequestError):
@@ -72,7 +87,7 @@ def add_scheduling_link(lead: Lead, member: Member | None, duration_minutes: int
 
 
 def get_scheduling_link(token: str) -> SchedulingLink:
-    link = db.session.get(SchedulingLink, hash_token(token))
+    link = db.session.scalar(SCHEDULING_LINK_QUERY, {"token_hash": hash_token(token)})
     if link is None:
         raise ExpiredLinkError(None)
     require_valid_link(link)
@@ -95,10 +110,9 @@ def create_booking_management_url(booking: Booking) -> str:
 
 
 def get_booking_by_token(token: str) -> Booking:
-    link = db.session.get(BookingManagementLink, hash_token(token))
-    if link is None:
+    booking = db.session.scalar(BOOKING_BY_TOKEN_QUERY, {"token_hash": hash_token(token)})
+    if booking is None:
         raise ExpiredLinkError(None)
-    booking = link.booking
     if booking.end <= get_current_time() or booking.lead.deleted_at is not None:
         raise ExpiredLinkError(booking.lead.business)
     return booking

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.orm import joinedload
 
 from porchlight.clock import get_current_time
@@ -12,6 +12,11 @@ from porchlight.models import Member, User, UserSession, db
 SESSION_LIFETIME = timedelta(days=90)
 # Limits writes to last_used_at, which would otherwise happen on every request.
 LAST_USED_RESOLUTION = timedelta(hours=1)
+SESSION_BY_TOKEN_QUERY = (
+    select(UserSession)
+    .where(UserSession.token_hash == bindparam("token_hash"))
+    .options(joinedload(UserSession.user).joinedload(User.member).joinedload(Member.business))
+)
 
 
 def add_session(user: User, *, is_from_email_link: bool = False) -> str:
@@ -26,11 +31,7 @@ def add_session(user: User, *, is_from_email_link: bool = False) -> str:
 def authenticate_token(token: str) -> UserSession:
     """Return the session of `token`, with its user, member and business loaded."""
     now = get_current_time()
-    session = db.session.scalar(
-        select(UserSession)
-        .where(UserSession.token_hash == hash_token(token))
-        .options(joinedload(UserSession.user).joinedload(User.member).joinedload(Member.business))
-    )
+    session = db.session.scalar(SESSION_BY_TOKEN_QUERY, {"token_hash": hash_token(token)})
     if session is None or now - session.last_used_at >= SESSION_LIFETIME:
         raise UnauthenticatedError("Sign in to continue.")
 

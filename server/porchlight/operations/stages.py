@@ -15,15 +15,16 @@ def set_stage(lead: Lead, stage: Stage, actor: Member | None) -> None:
     """Move `lead`, whose row the caller has locked. `actor` is None for a customer's action."""
     if lead.stage is stage:
         return
-    lead.stage = stage
-    lead.stage_changed_at = lead.updated_at = get_current_time()
-    lead.stage_changed_by_id = actor.id if actor else None
-    lead.first_response_reminder_due_at = None
-
+    # The reminder comes first, because loading it flushes any change to the lead.
     if stage is Stage.FOLLOWUP and lead.is_in_pipeline and lead.open_reminder is None:
         _add_default_reminder(lead)
     if stage is Stage.BOOKED and lead.open_reminder and lead.open_reminder.is_default:
         clear_reminder(lead)
+
+    lead.stage = stage
+    lead.stage_changed_at = lead.updated_at = get_current_time()
+    lead.stage_changed_by_id = actor.id if actor else None
+    lead.first_response_reminder_due_at = None
     publish_lead_event(EventType.LEAD_UPDATED, lead)
 
 

@@ -5,17 +5,24 @@ from collections.abc import Sequence
 from contextlib import AbstractContextManager
 from dataclasses import dataclass
 from enum import Enum, auto
+from uuid import uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from porchlight.integrations.push import PushService
 from porchlight.models import Business, FormField, Lead, LeadSource, db
+from porchlight.models.lead import generate_reply_token
 from porchlight.operations.answers import find_address, label_answers
 from porchlight.operations.first_response import schedule_first_response_reminder
-from porchlight.operations.lead_announcements import announce_new_lead
+from porchlight.operations.new_lead_notifications import notify_new_lead, queue_new_lead_emails
 from porchlight.operations.request_photos import add_request_photos
 from porchlight.operations.visibility import get_owner
 from porchlight.schemas.submissions import SubmissionRequest
+
+DIGEST_LOCK_QUERY = select(func.pg_advisory_xact_lock(func.hashtext(bindparam("digest"))))
+LEAD_BY_DIGEST_QUERY = select(Lead).where(
+    Lead.business_id == bindparam("business_id"), Lead.submission_digest == bindparam("digest")
+)
 
 
 @dataclass(frozen=True)
@@ -51,10 +58,12 @@ def submit_quote_request(
     with rate_limit:
         lead.assignee = get_owner(submission.business.id)
         schedule_first_response_reminder(lead)
+        # Queueing sets lead.email_references, which after the insert would cost an UPDATE.
+        queue_new_lead_emails(lead, photo_count=len(submission.photos))
         db.session.add(lead)
         db.session.flush()
         add_request_photos(lead, submission.photos)
-        announce_new_lead(push, lead, photo_count=len(submission.photos))
+        notify_new_lead(push, lead)
         db.session.commit()
     return lead, Outcome.CREATED
 
@@ -62,6 +71,7 @@ def submit_quote_request(
 def _build_lead(submission: Submission) -> Lead:
     content = submission.content
     return Lead(
+        id=uuid4(),
         business=submission.business,
         name=content.name,
         email=content.email,
@@ -71,6 +81,7 @@ def _build_lead(submission: Submission) -> Lead:
         source=LeadSource(content.source),
         utm=content.utm or None,
         submission_digest=_compute_digest(submission) if content.submission_id else None,
+        reply_token=generate_reply_token(),
         email_references=[],
     )
 
@@ -86,9 +97,7 @@ def _find_original_lead(lead: Lead) -> Lead | None:
     """Return the stored lead with the same digest, after waiting for a concurrent insert of it."""
     if lead.submission_digest is None:
         return None
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(lead.submission_digest))))
+    db.session.execute(DIGEST_LOCK_QUERY, {"digest": lead.submission_digest})
     return db.session.scalar(
-        select(Lead).where(
-            Lead.business_id == lead.business.id, Lead.submission_digest == lead.submission_digest
-        )
+        LEAD_BY_DIGEST_QUERY, {"business_id": lead.business.id, "digest": lead.submission_digest}
     )

@@ -2,10 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, select
+from sqlalchemy.orm import joinedload, undefer
 
 from porchlight.errors import NotFoundError
 from porchlight.models import Booking, Lead, Member, Role, db
+from porchlight.operations.row_locks import add_row_lock
+
+OWNER_QUERY = (
+    select(Member)
+    .where(Member.business_id == bindparam("business_id"), Member.role == Role.OWNER)
+    .options(joinedload(Member.user))
+)
 
 
 def build_lead_visibility(member: Member, *, is_deleted: bool = False) -> ColumnElement[bool]:
@@ -26,8 +34,8 @@ def get_visible_lead(
 ) -> Lead:
     statement = select_visible_leads(member, is_deleted=is_deleted).where(Lead.id == lead_id)
     if for_update:
-        statement = statement.with_for_update(key_share=True)
-    lead = db.session.scalar(statement.execution_options(populate_existing=for_update))
+        statement = add_row_lock(statement).options(undefer(Lead.email_references))
+    lead = db.session.scalar(statement)
     if lead is None:
         raise NotFoundError("This lead is no longer available.")
     return lead
@@ -38,10 +46,11 @@ def select_visible_members(member: Member) -> Select[Member]:
     return statement if member.is_owner else statement.where(Member.id == member.id)
 
 
-def get_visible_member(member: Member, member_id: UUID) -> Member:
-    if member_id == member.id:
+def get_visible_member(member: Member, member_id: UUID, *, for_update: bool = False) -> Member:
+    if member_id == member.id and not for_update:
         return member
-    visible_member = db.session.scalar(select_visible_members(member).where(Member.id == member_id))
+    statement = select_visible_members(member).where(Member.id == member_id)
+    visible_member = db.session.scalar(add_row_lock(statement) if for_update else statement)
     if visible_member is None:
         raise NotFoundError("This team member is no longer available.")
     return visible_member
@@ -49,10 +58,14 @@ def get_visible_member(member: Member, member_id: UUID) -> Member:
 
 def select_visible_bookings(member: Member) -> Select[Booking]:
     """Select bookings joined to their leads. Staff see their own, and those of their leads."""
-    statement = select(Booking).join(Booking.lead)
-    is_own_booking = and_(Booking.member_id == member.id, Lead.deleted_at.is_(None))
-    is_lead_visible = build_lead_visibility(member)
-    return statement.where(is_lead_visible if member.is_owner else is_lead_visible | is_own_booking)
+    is_visible = build_lead_visibility(member)
+    if not member.is_owner:
+        is_visible |= and_(Booking.member_id == member.id, Lead.deleted_at.is_(None))
+    return (
+        select(Booking)
+        .join(Booking.lead)
+        .where(Booking.business_id == member.business_id, is_visible)
+    )
 
 
 def get_visible_booking(member: Member, booking_id: UUID) -> Booking:
@@ -63,8 +76,7 @@ def get_visible_booking(member: Member, booking_id: UUID) -> Booking:
 
 
 def get_owner(business_id: UUID) -> Member:
-    statement = select(Member).where(Member.business_id == business_id, Member.role == Role.OWNER)
-    return db.session.scalars(statement).one()
+    return db.session.scalars(OWNER_QUERY, {"business_id": business_id}).one()
 
 
 def get_lead_viewer_ids(lead: Lead) -> set[UUID]:

@@ -10,6 +10,8 @@ class ResponseSchema(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel,
         validate_by_name=True,
+        # Otherwise each field of each row costs a failed lookup of its camelCase attribute.
+        validate_by_alias=False,
         serialize_by_alias=True,
         from_attributes=True,
     )

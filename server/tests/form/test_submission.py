@@ -120,4 +120,4 @@ def test_submission_runs_a_fixed_number_of_statements(submit_json):
     with capture_queries() as statements:
         submit_json(submissionId=SUBMISSION_ID)
 
-    assert len(statements) == 12
+    assert len(statements) == 8

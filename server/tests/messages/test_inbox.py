@@ -113,7 +113,7 @@ def test_inbox_query_count_is_independent_of_row_count(owner, owner_client):
     with capture_queries() as statements:
         owner_client.get("/conversations")
 
-    assert len(statements) == 3
+    assert len(statements) == 2
 
 
 def test_unread_count_counts_conversations(owner_client, lead):

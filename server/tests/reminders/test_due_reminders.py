@@ -21,7 +21,7 @@ def test_due_reminder_is_sent_once(owner, lead):
     assert list_notification_titles(owner) == ["Follow up with Priya Raman"]
 
 
-def test_notification_is_announced_with_id_of_reminder(owner, lead):
+def test_notification_is_published_with_id_of_reminder(owner, lead):
     reminder = ReminderFactory(lead=lead, due_at=FROZEN_TIME)
 
     with capture_events(owner) as events:

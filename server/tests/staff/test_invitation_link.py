@@ -52,7 +52,7 @@ def test_accepting_verifies_the_address(client, invitation_token):
     assert get_session_account(response)["user"]["isEmailVerified"] is True
 
 
-def test_accepting_is_announced_to_the_owner(client, owner, invitation_token):
+def test_accepting_is_published_to_the_owner(client, owner, invitation_token):
     with capture_events(owner) as events:
         accept_invitation(client, invitation_token)
 

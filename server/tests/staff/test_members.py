@@ -34,7 +34,7 @@ def test_staff_replace_their_own_hours(staff_client, staff):
     assert (hours["mon"], hours["sat"]) == ([], [["10:00", "14:00"]])
 
 
-def test_update_is_announced_to_the_member(owner_client, staff):
+def test_update_is_published_to_the_member(owner_client, staff):
     with capture_events(staff) as events:
         owner_client.patch(f"/members/{staff.id}", json={"name": "Luis"})
 

@@ -115,7 +115,7 @@ def test_outdated_notification_does_not_undo_a_refund(
     assert get_subscription(owner_client)["status"] == "lapsed"
 
 
-def test_repeated_notification_is_announced_once(send_notification, refunded_transaction, owner):
+def test_repeated_notification_is_published_once(send_notification, refunded_transaction, owner):
     with capture_events(owner) as events:
         send_notification("REFUND", refunded_transaction)
         send_notification("REFUND", refunded_transaction)

@@ -50,7 +50,7 @@ def test_concurrent_requests_start_one_trial(owner_client):
     assert sorted(response.status_code for response in responses) == [200, 409, 409]
 
 
-def test_trial_is_announced_to_staff(owner_client, business):
+def test_trial_is_published_to_staff(owner_client, business):
     with capture_events(StaffFactory(business=business)) as events:
         owner_client.post("/subscription/trial")
 

@@ -114,6 +114,7 @@ class BookingFactory(BaseFactory):
         model = models.Booking
 
     lead = SubFactory(LeadFactory, stage=models.Stage.BOOKED)
+    business_id = SelfAttribute("lead.business_id")
     member = SelfAttribute("lead.assignee")
     start = FROZEN_TIME + timedelta(days=1, hours=3)
     end = LazyAttribute(lambda booking: booking.start + timedelta(hours=1))

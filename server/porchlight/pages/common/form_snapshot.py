@@ -15,7 +15,10 @@ from porchlight.settings import get_settings
 
 def dump_form_snapshot(business: Business, fields: Sequence[FormField]) -> str:
     return _create_serializer(business).dumps(
-        [FormFieldResponse.model_validate(field).model_dump(mode="json") for field in fields]
+        [
+            FormFieldResponse.model_validate(field).model_dump(mode="json", by_alias=False)
+            for field in fields
+        ]
     )
 
 

@@ -15,21 +15,34 @@ from porchlight.operations.outbox import queue_customer_email, queue_member_emai
 from porchlight.operations.recipients import notify_lead_recipient
 
 ACKNOWLEDGEMENT_INTERVAL = timedelta(days=1)
+ACKNOWLEDGEMENT_INSERT = insert(Acknowledgement)
+ACKNOWLEDGEMENT_UPSERT = ACKNOWLEDGEMENT_INSERT.on_conflict_do_update(
+    index_elements=[Acknowledgement.business_id, Acknowledgement.email],
+    set_={name: ACKNOWLEDGEMENT_INSERT.excluded[name] for name in ("lead_id", "sent_at")},
+    where=Acknowledgement.sent_at
+    <= ACKNOWLEDGEMENT_INSERT.excluded.sent_at - ACKNOWLEDGEMENT_INTERVAL,
+).returning(Acknowledgement.lead_id)
 
 
-def announce_new_lead(push: PushService, lead: Lead, *, photo_count: int) -> None:
-    title = f"New request from {lead.name}"
+def notify_new_lead(push: PushService, lead: Lead) -> None:
+    title, body = _format_title(lead), lead.summary or "Tap to reply."
     publish_lead_event(EventType.LEAD_CREATED, lead)
-    notify_lead_recipient(
-        push, lead, NotificationKind.NEW_LEAD, title=title, body=lead.summary or "Tap to reply."
-    )
-    _queue_new_lead_email(lead, title, photo_count)
+    notify_lead_recipient(push, lead, NotificationKind.NEW_LEAD, title=title, body=body)
+
+
+def queue_new_lead_emails(lead: Lead, *, photo_count: int) -> None:
     if lead.email and lead.business.is_acknowledgement_enabled and _claim_acknowledgement(lead):
         # The email holds nothing that the sender typed, so the form cannot relay spam.
         queue_customer_email(lead, EmailBody(paragraphs=[lead.business.thank_you_text]))
+    _queue_owner_email(lead, photo_count)
 
 
-def _queue_new_lead_email(lead: Lead, subject: str, photo_count: int) -> None:
+def _format_title(lead: Lead) -> str:
+    return f"New request from {lead.name}"
+
+
+def _queue_owner_email(lead: Lead, photo_count: int) -> None:
+    subject = _format_title(lead)
     details = list_lead_details(lead)
     if photo_count:
         details.append(("Photos", f"{photo_count} in the app"))
@@ -45,15 +58,10 @@ def _queue_new_lead_email(lead: Lead, subject: str, photo_count: int) -> None:
 
 def _claim_acknowledgement(lead: Lead) -> bool:
     """Record an acknowledgement to lead.email, unless it got one in ACKNOWLEDGEMENT_INTERVAL."""
-    now = get_current_time()
-    statement = (
-        insert(Acknowledgement)
-        .values(business_id=lead.business_id, email=lead.email, lead_id=lead.id, sent_at=now)
-        .on_conflict_do_update(
-            index_elements=[Acknowledgement.business_id, Acknowledgement.email],
-            set_={"lead_id": lead.id, "sent_at": now},
-            where=Acknowledgement.sent_at <= now - ACKNOWLEDGEMENT_INTERVAL,
-        )
-        .returning(Acknowledgement.lead_id)
-    )
-    return db.session.scalar(statement) is not None
+    values = {
+        "business_id": lead.business.id,
+        "email": lead.email,
+        "lead_id": lead.id,
+        "sent_at": get_current_time(),
+    }
+    return db.session.scalar(ACKNOWLEDGEMENT_UPSERT, values) is not None
