@@ -26,7 +26,13 @@ class Settings(BaseSettings):
 
     google_client_id: str | None = None
     google_client_secret: SecretStr | None = None
+    google_authorization_url: HttpUrl = HttpUrl("https://accounts.google.com/o/oauth2/v2/auth")
+    google_token_url: HttpUrl = HttpUrl("https://oauth2.googleapis.com/token")
+    google_revocation_url: HttpUrl = HttpUrl("https://oauth2.googleapis.com/revoke")
+    google_calendar_url: HttpUrl = HttpUrl("https://www.googleapis.com/calendar/v3/")
 
+    terms_url: HttpUrl | None = None
+    privacy_policy_url: HttpUrl | None = None
     store_application_id: str = "com.porchlight.app"
     store_product_id: str = "pro_monthly"
     apple_app_id: int | None = None

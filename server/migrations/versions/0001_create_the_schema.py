@@ -756,6 +756,7 @@ def upgrade() -> None:
         "conversations",
         ["business_id", "last_message_at", "id"],
         unique=False,
+        postgresql_include=["lead_id"],
         postgresql_where=sa.text("has_unread_reply"),
     )
     op.create_index(
@@ -906,6 +907,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_conversations_unread",
         table_name="conversations",
+        postgresql_include=["lead_id"],
         postgresql_where=sa.text("has_unread_reply"),
     )
     op.drop_index(op.f("ix_conversations_last_message_id"), table_name="conversations")

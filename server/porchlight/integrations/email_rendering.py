@@ -1,5 +1,6 @@
 """Describes an outgoing email, and renders it as a MIME message with text and HTML parts."""
 
+from datetime import datetime
 from email import policy
 from email.headerregistry import Address
 from email.message import EmailMessage
@@ -53,6 +54,8 @@ class Email(BaseModel):
     privacy_policy_url: str | None = None
     reply_to: str | None = None
     message_id: str = Field(default_factory=generate_message_id)
+    # The Date header. A retried email keeps it, so that mail clients sort the thread correctly.
+    created_at: datetime = Field(default_factory=get_current_time)
     references: list[str] = []
     is_automatic: bool = True
 
@@ -78,7 +81,7 @@ def _set_headers(message: EmailMessage, email: Email) -> None:
     message["From"] = Address(_escape_header_text(email.sender_name), addr_spec=sender_address)
     message["To"] = email.recipient
     message["Subject"] = _escape_header_text(email.subject)
-    message["Date"] = format_datetime(get_current_time())
+    message["Date"] = format_datetime(email.created_at)
     message["Message-ID"] = email.message_id
     if email.reply_to:
         message["Reply-To"] = email.reply_to

@@ -124,5 +124,9 @@ def create_calendar_client(settings: Settings) -> CalendarClient | None:
             client_id=settings.google_client_id,
             client_secret=settings.google_client_secret.get_secret_value(),
             public_url=str(settings.public_url),
+            authorization_url=str(settings.google_authorization_url),
+            token_url=str(settings.google_token_url),
+            revocation_url=str(settings.google_revocation_url),
+            calendar_url=str(settings.google_calendar_url),
         )
     )

@@ -25,10 +25,10 @@ class GoogleConfig:
     client_id: str
     client_secret: str = field(repr=False)
     public_url: str
-    authorization_url: str = "https://accounts.google.com/o/oauth2/v2/auth"
-    token_url: str = "https://oauth2.googleapis.com/token"
-    revocation_url: str = "https://oauth2.googleapis.com/revoke"
-    calendar_url: str = "https://www.googleapis.com/calendar/v3/"
+    authorization_url: str
+    token_url: str
+    revocation_url: str
+    calendar_url: str
 
 
 class GoogleOAuthClient:

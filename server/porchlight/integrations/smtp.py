@@ -1,5 +1,6 @@
 import smtplib
 import ssl
+from contextlib import closing, suppress
 from email.message import EmailMessage
 from urllib.parse import unquote
 
@@ -18,21 +19,30 @@ class DeliveryError(Exception):
 def send_message(smtp_url: AnyUrl, message: EmailMessage) -> None:
     """Submit `message`, with its From address as the envelope sender, or raise `DeliveryError`."""
     try:
-        with _open_connection(smtp_url) as connection:
-            if smtp_url.username:
-                connection.login(unquote(smtp_url.username), unquote(smtp_url.password or ""))
-            connection.send_message(message)
+        _submit_message(smtp_url, message)
     except smtplib.SMTPRecipientsRefused as error:
         code, _ = next(iter(error.recipients.values()))
         raise DeliveryError(f"RCPT reply {code}", is_permanent=code >= 500) from error
-    except smtplib.SMTPAuthenticationError as error:
-        # Retry, so that queued mail survives until the operator corrects SMTP_URL.
-        raise DeliveryError(f"AUTH reply {error.smtp_code}", is_permanent=False) from error
-    except smtplib.SMTPResponseException as error:
+    except smtplib.SMTPDataError as error:
         code = error.smtp_code
-        raise DeliveryError(f"SMTP reply {code}", is_permanent=code >= 500) from error
+        raise DeliveryError(f"DATA reply {code}", is_permanent=code >= 500) from error
+    except smtplib.SMTPResponseException as error:
+        # A refusal before RCPT concerns this server, not the email. Retrying keeps queued mail
+        # until the operator corrects SMTP_URL.
+        reason = f"{type(error).__name__} with reply {error.smtp_code}"
+        raise DeliveryError(reason, is_permanent=False) from error
     except OSError as error:
         raise DeliveryError(str(error), is_permanent=False) from error
+
+
+def _submit_message(smtp_url: AnyUrl, message: EmailMessage) -> None:
+    with closing(_open_connection(smtp_url)) as connection:
+        if smtp_url.username:
+            connection.login(unquote(smtp_url.username), unquote(smtp_url.password or ""))
+        connection.send_message(message)
+        # The server has accepted `message`, so a retry after a failed QUIT would duplicate it.
+        with suppress(OSError):
+            connection.quit()
 
 
 def _open_connection(smtp_url: AnyUrl) -> smtplib.SMTP:

@@ -21,6 +21,7 @@ class TaskName(StrEnum):
 
     ENQUEUE_PENDING_EMAILS = auto()
     ENQUEUE_PENDING_CALENDAR_SYNCS = auto()
+    ENQUEUE_BUSY_TIME_REFRESHES = auto()
     SEND_DUE_REMINDERS = auto()
     SEND_FIRST_RESPONSE_REMINDERS = auto()
     SEND_UNREAD_REPLY_EMAILS = auto()
@@ -28,6 +29,7 @@ class TaskName(StrEnum):
     REFRESH_SUBSCRIPTIONS = auto()
     PURGE_DELETED_LEADS = auto()
     PURGE_EXPIRED_TOKENS = auto()
+    PURGE_EXPIRED_LINKS = auto()
     PURGE_OLD_NOTIFICATIONS = auto()
 
 
@@ -35,6 +37,7 @@ NIGHTLY = crontab(hour=3, minute=0)
 PERIODIC_TASKS: dict[TaskName, timedelta | crontab] = {
     TaskName.ENQUEUE_PENDING_EMAILS: timedelta(seconds=15),
     TaskName.ENQUEUE_PENDING_CALENDAR_SYNCS: timedelta(seconds=15),
+    TaskName.ENQUEUE_BUSY_TIME_REFRESHES: timedelta(seconds=30),
     TaskName.SEND_DUE_REMINDERS: timedelta(seconds=15),
     TaskName.SEND_FIRST_RESPONSE_REMINDERS: timedelta(minutes=1),
     TaskName.SEND_UNREAD_REPLY_EMAILS: timedelta(minutes=1),
@@ -42,8 +45,17 @@ PERIODIC_TASKS: dict[TaskName, timedelta | crontab] = {
     TaskName.REFRESH_SUBSCRIPTIONS: timedelta(minutes=15),
     TaskName.PURGE_DELETED_LEADS: NIGHTLY,
     TaskName.PURGE_EXPIRED_TOKENS: NIGHTLY,
+    TaskName.PURGE_EXPIRED_LINKS: NIGHTLY,
     TaskName.PURGE_OLD_NOTIFICATIONS: NIGHTLY,
 }
+# These yield to all other tasks, so that a backlog during a Google outage does not delay email.
+GOOGLE_TASKS = (
+    TaskName.SYNC_CALENDAR_EVENT,
+    TaskName.REFRESH_BUSY_TIMES,
+    TaskName.ENQUEUE_PENDING_CALENDAR_SYNCS,
+    TaskName.ENQUEUE_BUSY_TIME_REFRESHES,
+)
+LOWEST_PRIORITY = 9
 
 
 def create_celery_app(app: Flask, settings: Settings) -> Celery:
@@ -62,7 +74,16 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
         task_ignore_result=True,
         task_publish_retry=False,
         task_time_limit=300,
-        broker_transport_options={"socket_timeout": REDIS_TIMEOUT_SECONDS, "max_retries": 0},
+        task_routes={name.value: {"priority": LOWEST_PRIORITY} for name in GOOGLE_TASKS},
+        # A prefetched task would run before one of higher priority that arrives later.
+        worker_prefetch_multiplier=1,
+        broker_transport_options={
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "max_retries": 0,
+            # With redelivery enabled, a worker that holds prefetched tasks crashes when Redis
+            # stops. Beat enqueues lost tasks again, so none is needed.
+            "ack_emulation": False,
+        },
         broker_connection_max_retries=None,
         beat_schedule={
             name.value: {"task": name.value, "schedule": schedule}

@@ -33,7 +33,7 @@ from porchlight.operations.calendar_grants import decrypt_refresh_token, mark_re
 from porchlight.operations.pending_tasks import enqueue_task_batch
 from porchlight.urls import build_open_app_url
 
-LEASE_DURATION = timedelta(minutes=5)
+LEASE_DURATION = timedelta(minutes=1)
 QUOTA_RETRY_DELAY = timedelta(hours=1)
 
 logger = logging.getLogger(__name__)

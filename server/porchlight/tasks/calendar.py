@@ -7,7 +7,8 @@ from porchlight.operations import busy_times, calendar_delivery
 from porchlight.services import get_services
 
 
-@shared_task(name=TaskName.SYNC_CALENDAR_EVENT)
+# The time limit ends an attempt before its lease expires and another attempt can start.
+@shared_task(name=TaskName.SYNC_CALENDAR_EVENT, time_limit=calendar_delivery.LEASE_DURATION.seconds)
 def sync_calendar_event(sync_id: UUID) -> None:
     if calendar := get_services().calendar:
         calendar_delivery.sync_calendar_event(calendar, sync_id)

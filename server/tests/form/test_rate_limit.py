@@ -35,6 +35,18 @@ def test_sixth_submission_is_429(submit_json):
     assert statuses == [201] * 5 + [429]
 
 
+@pytest.mark.parametrize(
+    ("address_template", "expected_lead_count"),
+    [("2001:db8:1:2::{}", 5), ("2001:db8:1:{}::1", 6), ("::ffff:203.0.113.{}", 6)],
+    ids=["one_network", "six_networks", "six_mapped_ipv4_addresses"],
+)
+def test_ipv6_clients_are_limited_by_network(submit_json, address_template, expected_lead_count):
+    for index in range(6):
+        submit_json(forwarded_for=address_template.format(index))
+
+    assert len(list_leads()) == expected_lead_count
+
+
 @pytest.mark.parametrize("path", ["/f/maple-cleaning", "/b/maple-cleaning", LEADS_PATH])
 def test_all_addresses_share_the_limit(exhausted_limit, submit_form, path):
     assert submit_form(path).status_code == 429

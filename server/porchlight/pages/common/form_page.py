@@ -77,6 +77,14 @@ def render_thank_you(variant: FormVariant, lead: Lead, outcome: Outcome) -> Resp
     )
 
 
+def render_retry_page(variant: FormVariant) -> Response:
+    """Render a form that repeats the current post. Its submissionId prevents a second lead."""
+    nonce = generate_token()
+    html = render_template("pages/form/retry.html", variant=variant, nonce=nonce)
+    headers = _build_headers(variant, nonce, has_container=False)
+    return make_response(html, HTTPStatus.SERVICE_UNAVAILABLE, headers)
+
+
 def _render_page(
     template_name: str,
     variant: FormVariant,

@@ -1,6 +1,6 @@
 """Handles a form or multipart post of the quote form. Each rejection keeps what was typed."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 
 from flask import Response, make_response, render_template, request
@@ -8,6 +8,8 @@ from flask_limiter import RateLimitExceeded
 from pydantic import ValidationError
 from werkzeug.exceptions import RequestEntityTooLarge
 
+from porchlight.api.common.error_handlers import DATABASE_OUTAGE_ERRORS, log_database_outage
+from porchlight.api.common.request_body import read_request_body
 from porchlight.errors import InvalidFieldsError
 from porchlight.models import Business, FormField, LeadSource
 from porchlight.operations.answers import find_answer_errors
@@ -15,7 +17,12 @@ from porchlight.operations.public_business import get_business_by_slug
 from porchlight.operations.request_photos import normalize_photos
 from porchlight.operations.submissions import Submission, submit_quote_request
 from porchlight.pages.common.form_limits import create_submission_limit, create_upload_limit
-from porchlight.pages.common.form_page import FormVariant, render_form, render_thank_you
+from porchlight.pages.common.form_page import (
+    FormVariant,
+    render_form,
+    render_retry_page,
+    render_thank_you,
+)
 from porchlight.pages.common.form_snapshot import load_form_snapshot
 from porchlight.schemas.field_errors import format_field_errors
 from porchlight.schemas.submissions import SubmissionRequest, extract_campaign
@@ -30,10 +37,9 @@ POSTED_SOURCES = {"embed": LeadSource.EMBED, "page": LeadSource.PAGE}
 
 def handle_form_post(slug: str, variant: FormVariant | None = None) -> Response:
     """Create the lead, or render the form again. `variant` defaults to the posted source."""
-    request.max_content_length = MAX_POST_BYTES
     try:
         # Read the body before the first query, so that a slow upload holds no connection.
-        form = request.form
+        form = _read_form()
     except RequestEntityTooLarge as error:
         page = render_template(
             "pages/error.html", status=error.code, message=POST_TOO_LARGE_MESSAGE
@@ -41,8 +47,22 @@ def handle_form_post(slug: str, variant: FormVariant | None = None) -> Response:
         return make_response(page, error.code)
 
     variant = variant or FormVariant(POSTED_SOURCES.get(form.get("source", ""), LeadSource.LINK))
-    business = get_business_by_slug(slug)
-    return _submit_form(variant, business, load_form_snapshot(business, form.get("snapshot", "")))
+    try:
+        business = get_business_by_slug(slug)
+        fields = load_form_snapshot(business, form.get("snapshot", ""))
+        return _submit_form(variant, business, fields)
+    except DATABASE_OUTAGE_ERRORS as error:
+        log_database_outage(error)
+        return render_retry_page(variant)
+
+
+def _read_form() -> Mapping[str, str]:
+    """Only a multipart body gets MAX_POST_BYTES, because its files are spooled to disk."""
+    if request.mimetype == "multipart/form-data":
+        request.max_content_length = MAX_POST_BYTES
+    else:
+        read_request_body()
+    return request.form
 
 
 def _submit_form(variant: FormVariant, business: Business, fields: Sequence[FormField]) -> Response:
