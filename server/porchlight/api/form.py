@@ -1,20 +1,20 @@
-from flask import Blueprint, Response, render_template, request
+from flask import Blueprint, Response, render_template
 
 from porchlight.api.common.authentication import get_current_member
-from porchlight.api.common.endpoint import define_endpoint
+from porchlight.api.common.endpoint import define_endpoint, define_file_endpoint
 from porchlight.errors import InvalidFieldsError
 from porchlight.integrations.qr_codes import render_qr_code_png
 from porchlight.models import Business
 from porchlight.operations import form_fields
 from porchlight.schemas.form import (
     MAX_FIELD_COUNT,
+    MAX_QR_URL_BYTES,
     FormFieldResponse,
+    QrCodeQuery,
     QuoteFormRequest,
     QuoteFormResponse,
 )
 from porchlight.urls import build_public_url
-
-MAX_QR_URL_BYTES = 700
 
 blueprint = Blueprint("form", __name__)
 
@@ -36,14 +36,14 @@ def replace_form(json: QuoteFormRequest) -> QuoteFormResponse:
 
 
 @blueprint.get("/form/qr-code")
-def download_qr_code() -> Response:
+@define_file_endpoint("image/png")
+def download_qr_code(query: QrCodeQuery) -> Response:
     """Download a print-size PNG for `url`, a link to the business's form or booking page."""
     slug = get_current_member().business.slug
-    url = request.args.get("url", "")
     form_urls = (build_public_url(f"/f/{slug}"), build_public_url(f"/b/{slug}"))
-    if not url.startswith(form_urls) or len(url.encode()) > MAX_QR_URL_BYTES:
+    if not query.url.startswith(form_urls) or len(query.url.encode()) > MAX_QR_URL_BYTES:
         raise InvalidFieldsError({"url": "Use a link to your own form."})
-    return Response(render_qr_code_png(url), mimetype="image/png")
+    return Response(render_qr_code_png(query.url), mimetype="image/png")
 
 
 def _build_form_response(business: Business) -> QuoteFormResponse:

@@ -2,8 +2,11 @@ import secrets
 
 from flask import Blueprint, request
 
+from porchlight.api.common.endpoint import define_endpoint
+from porchlight.api.common.request_body import read_request_body
 from porchlight.errors import UnauthenticatedError
 from porchlight.operations import inbound_email
+from porchlight.schemas.inbound_email import InboundEmailQuery, InboundEmailResponse
 from porchlight.services import get_services
 from porchlight.settings import get_settings
 
@@ -13,16 +16,16 @@ blueprint = Blueprint("inbound_email", __name__)
 
 
 @blueprint.post("/inbound/email")
-def receive_email() -> dict[str, str]:
+@define_endpoint(is_public=True)
+def receive_email(query: InboundEmailQuery) -> InboundEmailResponse:
     """Accept a raw email from the mail server, with its envelope recipient in `?recipient=`.
 
     Duplicates and unknown recipients also get 200, so that the mail server does not retry them.
     """
     _require_inbound_secret()
     request.max_content_length = MAX_EMAIL_BYTES
-    envelope_recipient = request.args.get("recipient", "")
-    inbound_email.receive_email(get_services().push, request.get_data(), envelope_recipient)
-    return {}
+    inbound_email.receive_email(get_services().push, read_request_body(), query.recipient)
+    return InboundEmailResponse()
 
 
 def _require_inbound_secret() -> None:

@@ -1,13 +1,14 @@
 from flask import Blueprint, Response, stream_with_context
 
 from porchlight.api.common.authentication import get_current_member
+from porchlight.api.common.endpoint import define_file_endpoint
 from porchlight.operations import lead_export
 
 blueprint = Blueprint("lead_export", __name__)
 
 
-# define_endpoint is not used here, because SpecTree would buffer the whole stream.
 @blueprint.get("/leads/export")
+@define_file_endpoint("text/csv")
 def export_leads() -> Response:
     """Download all leads as CSV, for the owner."""
     return Response(

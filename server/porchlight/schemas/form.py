@@ -4,13 +4,14 @@ from uuid import UUID
 from pydantic import Field, ValidationInfo, field_validator
 
 from porchlight.models import FieldType
-from porchlight.schemas.base import RequestSchema, ResponseSchema
+from porchlight.schemas.base import QuerySchema, RequestSchema, ResponseSchema
 from porchlight.schemas.field_types import Multiline, Name, SingleLine
 
 MAX_FIELD_COUNT = 10
 MIN_OPTION_COUNT = 2
 MAX_OPTION_COUNT = 30
 MAX_OPTION_LENGTH = 80
+MAX_QR_URL_BYTES = 700
 
 
 class FormFieldRequest(RequestSchema):
@@ -47,6 +48,10 @@ class QuoteFormRequest(RequestSchema):
         max_length=MAX_FIELD_COUNT, description="The custom fields, in display order."
     )
     thank_you_text: Annotated[str, Field(min_length=1, max_length=500), Multiline]
+
+
+class QrCodeQuery(QuerySchema):
+    url: Annotated[str, Field(max_length=MAX_QR_URL_BYTES)]
 
 
 class FormFieldResponse(ResponseSchema):

@@ -1,8 +1,9 @@
 import pytest
 
 
-def test_malformed_json_is_400(client):
-    response = client.post("/auth/login", data="{", content_type="application/json")
+@pytest.mark.parametrize("body", ["{", "[" * 100_000], ids=["unclosed", "deeply_nested"])
+def test_malformed_json_is_400(client, body):
+    response = client.post("/auth/login", data=body, content_type="application/json")
 
     assert (response.status_code, response.json["code"]) == (400, "bad_request")
 

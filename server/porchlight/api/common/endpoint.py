@@ -1,22 +1,26 @@
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from functools import wraps
 from http import HTTPStatus
 from typing import Any
 
-from flask import request
+from flask import Response
 from flask.typing import ResponseReturnValue
 from pydantic import BaseModel, ValidationError
-from spectree import Response
+from werkzeug.datastructures import Headers
 
 from porchlight.api.common.authentication import get_current_session
-from porchlight.api.common.openapi import SECURITY_SCHEME_NAME, spec_tree
+from porchlight.api.common.openapi import (
+    SECURITY_SCHEME_NAME,
+    FileResponseSpec,
+    ResponseSpec,
+    spec_tree,
+)
+from porchlight.api.common.request_body import require_json_body
 from porchlight.errors import InvalidFieldsError
-from porchlight.schemas.base import ErrorBody
 from porchlight.schemas.field_errors import format_field_errors
 
-ERROR_STATUSES = (400, 401, 402, 403, 404, 409, 413, 415, 422, 429, 503)
-
 TypedView = Callable[..., BaseModel | None]
+FileView = Callable[..., Response]
 FlaskView = Callable[..., ResponseReturnValue]
 
 
@@ -33,33 +37,51 @@ def define_endpoint(
         response_schema = view.__annotations__["return"]
         success_status = status if response_schema else HTTPStatus.NO_CONTENT
 
-        @spec_tree.validate(
-            resp=_describe_responses(success_status, response_schema),
-            security=None if is_public else {SECURITY_SCHEME_NAME: []},
-            operation_id=view.__name__,
-            before=_raise_validation_error,
-        )
         @wraps(view)
         def call_view(**arguments: Any) -> tuple[BaseModel | str, int]:
             return view(**arguments) or "", success_status.value
 
-        @wraps(call_view)
-        def handle_request(**path_arguments: Any) -> Any:
-            if not is_public:
-                get_current_session()
-            if "json" in view.__annotations__:
-                # SpecTree reads an unparsable body as {}. This call answers 400 or 415 instead.
-                request.get_json()
-            return call_view(**path_arguments)
-
-        return handle_request
+        responses = ResponseSpec(success_status, response_schema)
+        return _add_request_checks(call_view, responses, is_public=is_public)
 
     return decorate_view
 
 
-def _describe_responses(status: HTTPStatus, schema: type[BaseModel] | None) -> Response:
-    schemas = {status.value: schema} | dict.fromkeys(ERROR_STATUSES, ErrorBody)
-    return Response(**{f"HTTP_{code}": schema for code, schema in schemas.items()})
+def define_file_endpoint(*media_types: str) -> Callable[[FileView], FlaskView]:
+    """Like `define_endpoint`, for a view that returns a file of one of `media_types`."""
+
+    def decorate_view(view: FileView) -> FlaskView:
+        @wraps(view)
+        def call_view(**arguments: Any) -> tuple[Iterator[str | bytes], int, Headers]:
+            response = view(**arguments)
+            # SpecTree buffers a Response, but passes an iterator through.
+            return iter(response.response), response.status_code, response.headers
+
+        return _add_request_checks(call_view, FileResponseSpec(media_types), is_public=False)
+
+    return decorate_view
+
+
+def _add_request_checks(
+    view: Callable[..., object], responses: ResponseSpec, *, is_public: bool
+) -> FlaskView:
+    validated_view = spec_tree.validate(
+        resp=responses,
+        security=None if is_public else {SECURITY_SCHEME_NAME: []},
+        operation_id=view.__name__,
+        before=_raise_validation_error,
+    )(view)
+
+    @wraps(validated_view)
+    def handle_request(**path_arguments: Any) -> Any:
+        if not is_public:
+            get_current_session()
+        if "json" in view.__annotations__:
+            # SpecTree would read an unparsable body as {}.
+            require_json_body()
+        return validated_view(**path_arguments)
+
+    return handle_request
 
 
 def _raise_validation_error(_request: Any, _response: Any, error: Any, *_: Any) -> None:
