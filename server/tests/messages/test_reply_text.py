@@ -22,11 +22,15 @@ HISTORIES = {
     "gmail_spanish": f"El lun, 11 ene 2027 a las 7:00, Maple (<{ADDRESS}>) escribió:\n\n{QUOTE}",
     "gmail_portuguese": f"Em seg., 11 de jan. de 2027 às 07:00, {SENDER}\nescreveu:\n\n{QUOTE}",
     "gmail_japanese": f"2027年1月11日(月) 7:00 {SENDER}:\n\n{QUOTE}",
+    "gmail_unlisted_language": f"Missatge de {SENDER} del dia 11 de gen. 2027:\n\n{QUOTE}",
     "apple_mail": f"> On Jan 11, 2027, at 7:00 AM, {SENDER} wrote:\n>\n{QUOTE}",
     "thunderbird_german": f"Am 11.01.27 um 07:00 schrieb Maple Cleaning Co.:\n{QUOTE}",
     "thunderbird_italian": f"Il 11/01/27 07:00, Maple Cleaning Co. ha scritto:\n{QUOTE}",
     "yahoo": f"    On Monday, January 11, 2027, 07:00:00 AM EST, {SENDER} wrote:  {ORIGINAL}",
+    "yahoo_german": f"Am Montag, 11. Januar 2027, 07:00 hat {SENDER} geschrieben:  {ORIGINAL}",
     "outlook": OUTLOOK_HISTORY,
+    "outlook_wrapped_before_address": OUTLOOK_HISTORY.replace(" <", "\n<"),
+    "outlook_unlisted_language": f"Dari: {SENDER}\nDikirim: 11 Januari 2027\n\n{ORIGINAL}",
     "outlook_web": f"{'_' * 32}\n{OUTLOOK_HISTORY}",
     "outlook_german": (
         f"Von: Maple\nGesendet: Montag, 11. Januar 2027 07:00\nAn: Priya\nBetreff: Hi\n\n{ORIGINAL}"
@@ -35,12 +39,18 @@ HISTORIES = {
         f"De\u00a0: {SENDER}\nEnvoyé\u00a0: lundi 11 janvier 2027\nÀ\u00a0: Priya\n\n{ORIGINAL}"
     ),
     "android": f"-------- Original message --------\n{ORIGINAL}",
+    "gmx": f"-------- Original-Nachricht --------\n{OUTLOOK_HISTORY}",
+    "yandex": f"11.01.2027, 07.00, Dana <dana@example.com>:\n{ORIGINAL}",
+    "zoho": f"On Mon, 11 Jan 2027 07:00:00 -0500 {SENDER} wrote\n{ORIGINAL}",
     "sony": f"---- Maple Cleaning Co. wrote ----\n\n{QUOTE}",
     "samsung": f"-------- Original message --------From: {SENDER} Date: 1/11/27 {ORIGINAL}",
 }
 CUSTOMER_TEXTS = [
     "Moving\nFrom: 12 High Street\nTo: 4 Mill Lane\nTwo sofas",
     "From: 12 High Street\nTo: 4 Mill Lane\nDate: 20/01/2027 10:00",
+    "From: 12 High Street\nDate: 20 January 2027\nSubject: piano move",
+    "I need:\n> oven cleaned\n> windows washed",
+    "Priya Raman <priya@example.com>",
     "Gate code: 1234",
     "Email: priya@example.com",
     "Date: 20 January 2027",
@@ -50,6 +60,10 @@ CUSTOMER_TEXTS = [
     "The kitchen is\n\n> 200 sq ft",
     "Rooms\n________________________________\nKitchen and hall",
     "Thanks\n--\nPriya\n555 010 0142",
+]
+PASTED_EMAILS = [
+    "On 4 January 2027 at 9:30 my landlord wrote:\nNo drilling before nine.",
+    "From: Agent <agent@example.com>\nSent: 4 January 2027 09:30\n\nKeys are under the mat.",
 ]
 PATHOLOGICAL_EMAILS = {
     "blank_lines": b"\n" * 20_000_000,
@@ -86,10 +100,29 @@ def test_text_directly_above_outlook_history_is_kept(text):
     assert extract_new_text(f"Hi\n{text}\n{OUTLOOK_HISTORY}") == f"Hi\n{text}"
 
 
-def test_date_directly_above_attribution_is_kept():
-    text = f"Hi\nSee you on 20/01/2027 at 10:00\n{ATTRIBUTION}\n{QUOTE}"
+@pytest.mark.parametrize("client_name", ["gmail", "thunderbird_german"])
+@pytest.mark.parametrize("line", ["See you on 20/01/2027 at 10:00", "Priya <priya@example.com>"])
+def test_line_directly_above_attribution_is_kept(client_name, line):
+    assert extract_new_text(f"Hi\n{line}\n{HISTORIES[client_name]}") == f"Hi\n{line}"
 
-    assert extract_new_text(text) == "Hi\nSee you on 20/01/2027 at 10:00"
+
+@pytest.mark.parametrize("client_name", ["gmail", "apple_mail"])
+def test_bullet_list_above_prefixed_history_is_kept(client_name):
+    text = "I need:\n> oven cleaned\n> windows washed"
+
+    assert extract_new_text(f"{text}\n\n{HISTORIES[client_name]}") == text
+
+
+@pytest.mark.parametrize("client_name", ["gmail", "outlook", "yahoo"])
+@pytest.mark.parametrize("pasted_email", PASTED_EMAILS)
+def test_email_pasted_above_history_is_kept(client_name, pasted_email):
+    text = f"Hi\n\n{pasted_email}\n\nIs that okay?"
+
+    assert extract_new_text(f"{text}\n\n{HISTORIES[client_name]}") == text
+
+
+def test_text_on_same_line_as_history_title_is_kept():
+    assert extract_new_text(f"Yes please.{HISTORIES['samsung']}") == "Yes please."
 
 
 def test_text_on_same_line_as_attribution_is_kept():
@@ -112,6 +145,12 @@ def test_text_only_below_unprefixed_history_is_kept():
 
 def test_inline_answers_are_kept_with_their_questions():
     text = "> Rooms?\nThree\n> Pets?\nA dog"
+
+    assert extract_new_text(text) == text
+
+
+def test_inline_answers_below_attribution_are_kept_with_their_questions():
+    text = f"{ATTRIBUTION}\n> Rooms?\nThree\n> Pets?\nA dog"
 
     assert extract_new_text(text) == "> Rooms?\n\nThree\n\n> Pets?\n\nA dog"
 

@@ -8,11 +8,11 @@ from email.message import Message
 from pathlib import PurePath
 
 from porchlight.integrations.images import InvalidImageError, normalize_image
-from porchlight.integrations.inbound_email.charsets import decode_text
 from porchlight.integrations.inbound_email.html_text import convert_html_to_text
 from porchlight.integrations.inbound_email.mime import (
     MALFORMED_MIME_ERRORS,
     decode_encoded_words,
+    decode_text,
     get_payload_bytes,
     list_subparts,
 )
@@ -80,7 +80,8 @@ def _is_body_text(part: Message) -> bool:
 
 
 def _decode_body(part: Message) -> str:
-    text = decode_text(get_payload_bytes(part), part.get_content_charset()).replace("\r\n", "\n")
+    charset = part.get_content_charset("utf-8")
+    text = decode_text(get_payload_bytes(part), charset).replace("\r\n", "\n")
     if part.get_content_subtype() == "html":
         return convert_html_to_text(text)
     if part.get_param("format") == "flowed":

@@ -4,8 +4,7 @@ import re
 from dataclasses import dataclass
 from email.message import Message
 
-from porchlight.integrations.inbound_email.charsets import decode_text
-from porchlight.integrations.inbound_email.mime import get_payload_bytes
+from porchlight.integrations.inbound_email.mime import decode_text, get_payload_bytes
 
 MAX_SCANNED_BYTES = 50_000
 MAIL_SERVER_SENDER = re.compile(r"(^|<)(mailer-daemon|postmaster)\b", re.IGNORECASE)

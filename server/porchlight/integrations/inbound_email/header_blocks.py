@@ -6,7 +6,12 @@ Labels alone are never enough, because a customer can also write "From: 12 High 
 import re
 from collections.abc import Sequence
 
-from porchlight.integrations.inbound_email.attributions import CLOCK_TIME, has_date
+from porchlight.integrations.inbound_email.attributions import (
+    CLOCK_TIME,
+    REPLY_ADDRESS,
+    has_date,
+    has_time_or_address,
+)
 from porchlight.schemas.field_types import INVISIBLE_CHARACTERS
 
 MAX_BLOCK_LINE_COUNT = 12
@@ -14,6 +19,10 @@ MAX_LINE_LENGTH = 300
 # A blank line ends a block that has this many fields. In a shorter one it is double spacing.
 COMPLETE_FIELD_COUNT = 3
 HEADER_LINE = re.compile(r"\*?(?P<label>[^\d:\uff1a*]{1,20})\*?[:\uff1a](?P<value>.*)")
+# The "from" line of our own email, also in a language that LABELS_BY_FIELD lacks.
+BUSINESS_SENDER_LINE = re.compile(
+    rf"[^\d:]{{1,20}}:[^:]{{1,200}}(mailto:)?{REPLY_ADDRESS.pattern}[>\]]+"
+)
 LABELS_BY_FIELD = {
     "from": (
         "from, von, de, da, van, från, fra, od, lähettäjä, feladó, kimden, de la, từ, от, от кого, "
@@ -24,11 +33,12 @@ LABELS_BY_FIELD = {
         "enviados, inviato, verzonden, skickat, sendt, wysłano, odesláno, lähetetty, đã gửi, "
         "отправлено, 发送时间, 寄件日期, 送信日時, 보낸 날짜"
     ),
-    "date": "date, datum, fecha, data, dato, дата",
+    "date": "date, datum, fecha, data, dato, дата, message du",
     "to": (
         "to, an, à, a, pour, para, aan, till, til, do, komu, vastaanottaja, đến, кому, 收件人, "
         "收件者, 宛先, 받는 사람"
     ),
+    "reply_to": "reply-to",
     "subject": (
         "subject, betreff, objet, sujet, asunto, assunto, oggetto, onderwerp, ämne, emne, temat, "
         "předmět, aihe, tárgy, konu, subiect, chủ đề, тема, θέμα, 主题, 主旨, 件名, 제목"
@@ -39,8 +49,15 @@ FIELDS_BY_LABEL = {
 }
 
 
-def starts_header_block(lines: Sequence[str], index: int) -> bool:
-    values = _read_block(lines[index : index + MAX_BLOCK_LINE_COUNT])
+def find_header_block(lines: Sequence[str], first_index: int) -> Sequence[str]:
+    """Return the values of the block that starts at `first_index`, or an empty sequence."""
+    if BUSINESS_SENDER_LINE.fullmatch(lines[first_index]):
+        return [lines[first_index]]
+    values = _read_block(lines[first_index : first_index + MAX_BLOCK_LINE_COUNT])
+    return list(values.values()) if _is_header_block(values) else []
+
+
+def _is_header_block(values: dict[str, str]) -> bool:
     # No client writes both "sent" and "date", so one of them is the customer's own line.
     if "from" not in values or {"sent", "date"} <= values.keys():
         return False
@@ -52,7 +69,7 @@ def starts_header_block(lines: Sequence[str], index: int) -> bool:
         CLOCK_TIME.search(values.get("sent", "")) is not None,
         "subject" in values,
     ]
-    return sum(evidence) >= 2
+    return sum(evidence) >= 2 and has_time_or_address(list(values.values()))
 
 
 def _read_block(lines: Sequence[str]) -> dict[str, str]:
@@ -65,7 +82,7 @@ def _read_block(lines: Sequence[str]) -> dict[str, str]:
             return {}
         if field:
             values[field] = value
-        elif not values or (not line and len(values) >= COMPLETE_FIELD_COUNT):
+        elif "from" not in values or (not line and len(values) >= COMPLETE_FIELD_COUNT):
             break
     return values
 

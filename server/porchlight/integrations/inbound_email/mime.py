@@ -8,7 +8,9 @@ from email.message import Message
 from email.parser import BytesParser
 from email.policy import Compat32
 
-from porchlight.integrations.inbound_email.charsets import decode_text
+import webencodings
+
+from porchlight.schemas.field_types import UNSTORABLE_CHARACTERS
 
 # 25 MB of base64 has about 340,000 lines.
 MAX_LINE_COUNT = 450_000
@@ -16,6 +18,8 @@ MAX_BOUNDARY_COUNT = 500
 MAX_CONTAINER_COUNT = 20
 MAX_HEADER_LENGTH = 2_000
 MAX_UNSTRUCTURED_BYTES = 200_000
+# For a charset such as "unknown-8bit", which names no encoding.
+DEFAULT_ENCODING = "windows-1252"
 CONTAINER_HEADER = re.compile(rb"\ncontent-type:\s{0,80}(?:multipart|message)/", re.IGNORECASE)
 # What the email package raises for malformed headers and parameters, and for very deep nesting.
 MALFORMED_MIME_ERRORS = (MessageError, TypeError, ValueError, RecursionError)
@@ -36,6 +40,12 @@ def parse_mime(raw_email: bytes) -> Message:
             _validate_parameters(message)
             return message
     return _parse_without_structure(raw_email)
+
+
+def decode_text(data: bytes, charset: str = "utf-8") -> str:
+    """Return `data` as text that PostgreSQL can store."""
+    text, _ = webencodings.decode(data, webencodings.lookup(charset) or DEFAULT_ENCODING)
+    return UNSTORABLE_CHARACTERS.sub("", text)
 
 
 def decode_encoded_words(header_value: str) -> str:

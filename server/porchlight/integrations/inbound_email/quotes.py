@@ -6,6 +6,7 @@ customer's own "Label: value" lines.
 """
 
 import re
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import groupby
 from operator import itemgetter
@@ -13,18 +14,20 @@ from operator import itemgetter
 import quotequail
 
 from porchlight.integrations.inbound_email.attributions import (
+    REPLY_ADDRESS,
     find_attribution,
     has_time_or_address,
-    normalize_attribution_breaks,
+    normalize_header_breaks,
 )
-from porchlight.integrations.inbound_email.header_blocks import starts_header_block
+from porchlight.integrations.inbound_email.header_blocks import find_header_block
 
 MAX_QUESTION_LINE_COUNT = 3
+MAX_BULLET_COUNT = 20
 # How far below an attribution the first line with a ">" prefix can be.
 MAX_QUOTE_OFFSET = 4
-SEPARATOR = re.compile(r"[-_=]{4,}|-{2,40}[^-]{4,40}-{2,40}")
+SEPARATOR = re.compile(r"[-_=]{4,}|-{2,40}[^-]{4,40}(-[^-]{4,20})?-{2,40}")
 # Samsung Email joins the title and the header block into one line. Sony's names only the sender.
-TITLE_WITH_SENDER = re.compile(r"-{4,40}[^-]{4,40}(-{4,40}\w{2,4}\s?: .{0,100}@| wrote ----)")
+TITLE_WITH_SENDER = re.compile(r"-{4,40}[^-]{4,40}(-{4,40}[^-:]{2,20}: .{0,100}@| wrote ----)")
 FORWARD_TITLE = re.compile(
     r".{0,40}(forwarded message|weitergeleitete|message transféré|message réexpédié"
     r"|mensaje reenviado|mensagem encaminhada|messaggio inoltrato|doorgestuurd).{0,40}[-:]",
@@ -40,7 +43,7 @@ class Block:
 
 def remove_quoted_history(text: str) -> str:
     """Return the new text of a reply, which is empty if all of `text` is quoted."""
-    lines = normalize_attribution_breaks(text).splitlines()
+    lines = normalize_header_breaks(text).splitlines()
     blocks = _split_blocks(lines[: _find_unprefixed_history(lines)])
     is_inline_reply = sum(block.is_quote for block in blocks[:-1]) > 1
 
@@ -56,6 +59,16 @@ def remove_quoted_history(text: str) -> str:
 
 def _find_unprefixed_history(lines: list[str]) -> int:
     """Return the index at which history without `>` prefixes starts, or else `len(lines)`."""
+    # If our email is quoted, a header above it belongs to something that the customer pasted.
+    is_our_email_quoted = _has_reply_address(lines)
+    for index, header in _iterate_history_headers(lines):
+        if _has_reply_address(header) or not is_our_email_quoted:
+            return _skip_separators_above(lines, index)
+    return len(lines)
+
+
+def _iterate_history_headers(lines: list[str]) -> Iterator[tuple[int, Sequence[str]]]:
+    """Yield the first index and the text of each header that can start unprefixed history."""
     prefixed_indexes = [index for index, line in enumerate(lines) if _is_prefixed(line)]
     last_prefixed_index = max(prefixed_indexes, default=-1)
     for index, line in enumerate(lines):
@@ -63,13 +76,34 @@ def _find_unprefixed_history(lines: list[str]) -> int:
             continue
         # The business has not seen a forwarded email, so it is part of the new text.
         if FORWARD_TITLE.fullmatch(line):
-            break
-        if _is_history_title(line) or starts_header_block(lines, index):
-            return _skip_separators_above(lines, index)
+            return
+        if _is_history_title(line):
+            yield index, [line]
+        if header_block := find_header_block(lines, index):
+            yield index, header_block
         attribution = find_attribution(lines, index)
         if has_time_or_address(attribution) and index > last_prefixed_index:
-            return _skip_separators_above(lines, index + 1 - len(attribution))
+            yield index + 1 - len(attribution), attribution
+
+
+def _find_prefixed_history(lines: list[str], quote_flags: list[bool]) -> int:
+    """Return the index of the first quoted email. Above it, `>` is the customer's own bullet."""
+    quoted_lines = [line if flag else "" for line, flag in zip(lines, quote_flags, strict=True)]
+    first_index = 0
+    for is_quote, group in groupby(quoted_lines, key=bool):
+        group_lines = list(group)
+        if is_quote and not _is_bullet_list(group_lines):
+            return first_index
+        first_index += len(group_lines)
     return len(lines)
+
+
+def _is_bullet_list(lines: list[str]) -> bool:
+    """A quoted email has an attribution, several paragraphs or more than MAX_BULLET_COUNT lines."""
+    items = [line.lstrip("> ") for line in lines]
+    if len(items) > MAX_BULLET_COUNT or not all(items):
+        return False
+    return not any(find_attribution(items, index) for index in range(len(items)))
 
 
 def _split_blocks(lines: list[str]) -> list[Block]:
@@ -81,6 +115,8 @@ def _split_blocks(lines: list[str]) -> list[Block]:
         elif not _is_prefixed(line) and _precedes_prefixed_quote(lines, index):
             line_count = len(find_attribution(lines, index))
             quote_flags[index + 1 - line_count : index + 1] = [True] * line_count
+    history_index = _find_prefixed_history(lines, quote_flags)
+    quote_flags[:history_index] = [False] * history_index
     groups = groupby(zip(quote_flags, lines, strict=True), key=itemgetter(0))
     return [
         Block(is_quote, "\n".join(line for _, line in group).rstrip()) for is_quote, group in groups
@@ -109,6 +145,10 @@ def _is_history_title(line: str) -> bool:
 
 def _precedes_prefixed_quote(lines: list[str], index: int) -> bool:
     return any(map(_is_prefixed, lines[index + 1 : index + 1 + MAX_QUOTE_OFFSET]))
+
+
+def _has_reply_address(lines: Sequence[str]) -> bool:
+    return any(map(REPLY_ADDRESS.search, lines))
 
 
 def _is_prefixed(line: str) -> bool:
