@@ -9,7 +9,7 @@ from uuid import uuid4
 
 import css_inline
 from flask import render_template
-from pydantic import BaseModel, Field
+from pydantic import BaseModel, ConfigDict, Field
 
 from porchlight.clock import get_current_time
 from porchlight.settings import get_settings
@@ -44,6 +44,9 @@ class EmailBody(BaseModel):
 
 
 class Email(BaseModel):
+    # A logged validation error must not show a token or a message body.
+    model_config = ConfigDict(hide_input_in_errors=True)
+
     recipient: str
     subject: str
     body: EmailBody

@@ -1,0 +1,1 @@
+"""Injects faults into a temporary stack. Run `poetry run python -m fault_check --help`."""
