@@ -139,3 +139,6 @@ export const shadows = {
 
 /** Caps the font scale of labels inside controls that cannot grow wider. */
 export const COMPACT_FONT_SCALE = 1.2;
+
+/** Below this window height, screens drop decoration to keep their main action in view. */
+export const COMPACT_HEIGHT = 700;

@@ -22,22 +22,35 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      <View style={[styles.pill, styles.mainPill]}>
-        <TabBarButton {...getButtonProps('Pipeline')} icon="funnel" />
-        <TabBarButton {...getButtonProps('Inbox')} icon="chatbubbles" unreadCount={unreadCount} />
-        <TabBarButton {...getButtonProps('Bookings')} icon="calendar" />
-        <TabBarButton {...getButtonProps('Share')} icon="qr-code" />
+    <>
+      <View style={[styles.scrim, { height: bottom + sizes.tabBar / 2 }]} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        <View style={[styles.pill, styles.mainPill]}>
+          <TabBarButton {...getButtonProps('Pipeline')} icon="funnel" />
+          <TabBarButton {...getButtonProps('Inbox')} icon="chatbubbles" unreadCount={unreadCount} />
+          <TabBarButton {...getButtonProps('Bookings')} icon="calendar" />
+          <TabBarButton {...getButtonProps('Share')} icon="qr-code" />
+        </View>
+        <View style={[styles.pill, styles.morePill]}>
+          <TabBarButton {...getButtonProps('More')} icon="menu" />
+        </View>
       </View>
-      <View style={[styles.pill, styles.morePill]}>
-        <TabBarButton {...getButtonProps('More')} icon="menu" />
-      </View>
-    </View>
+    </>
   );
 }
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    // The shadow fades the scrolling content into the background behind the bar.
+    scrim: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      bottom: 0,
+      pointerEvents: 'none',
+      backgroundColor: colors.background,
+      boxShadow: `0 0 ${spacing.xl}px ${spacing.xl}px ${colors.background}`,
+    },
     bar: {
       position: 'absolute',
       left: spacing.md,

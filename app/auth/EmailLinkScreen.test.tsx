@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
+import { emitLink } from '@/test/device';
 import { buildUser } from '@/test/factories/account';
 import { buildFieldErrors, getRequestBodies, mockApi } from '@/test/mockApi';
 import { renderApp, SESSION_TOKEN, type RenderAppOptions } from '@/test/renderApp';
@@ -29,9 +29,8 @@ describe('a valid magic link', () => {
   test('signs in when it arrives while the app is open', async () => {
     await renderApp({ token: null });
     await findHeading('Welcome back');
-    const [[, handleUrl]] = jest.mocked(Linking.addEventListener).mock.calls;
 
-    await act(async () => handleUrl({ url: 'porchlight://email-link?token=abc&purpose=signIn' }));
+    await emitLink('email-link?token=abc&purpose=signIn');
 
     expect(await findHeading('Pipeline')).toBeOnTheScreen();
   });

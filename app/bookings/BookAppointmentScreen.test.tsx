@@ -90,16 +90,22 @@ test('books the chosen duration', async () => {
   expect(getRequestBodies('post', '/bookings')).toMatchObject([{ durationMinutes: 180 }]);
 });
 
-test('shows "Slot just taken" and refreshes the slots after a conflict', async () => {
-  const { bookSlot } = await openBookingForm();
-  await screen.findByRole('radio', { name: '10:00 AM' });
-  mockApi.onPost('/bookings').reply(409, { code: 'slot_taken', message: 'Slot just taken' });
-  mockApi.onGet(/\/slots$/).reply(200, buildPage([TUESDAY_2_PM]));
+describe('after a slot conflict', () => {
+  beforeEach(async () => {
+    const { bookSlot } = await openBookingForm();
+    await screen.findByRole('radio', { name: '10:00 AM' });
+    mockApi.onPost('/bookings').reply(409, { code: 'slot_taken', message: 'Slot just taken' });
+    mockApi.onGet(/\/slots$/).reply(200, buildPage([TUESDAY_2_PM]));
+    await bookSlot('10:00 AM');
+  });
 
-  await bookSlot('10:00 AM');
+  test('shows "Slot just taken"', async () => {
+    expect(await screen.findByText('Slot just taken. Pick another time.')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Slot just taken. Pick another time.')).toBeOnTheScreen();
-  expect(await screen.findByRole('radio', { name: /January 12, 1 free time/ })).toBeOnTheScreen();
+  test('refetches the slots', async () => {
+    expect(await screen.findByRole('radio', { name: /January 12, 1 free time/ })).toBeOnTheScreen();
+  });
 });
 
 test('retries a lost request with the same id', async () => {
@@ -186,6 +192,14 @@ test('closes without asking once the notes are booked', async () => {
   await bookSlot('10:00 AM');
 
   expect(await screen.findByRole('heading', { name: 'Pipeline' })).toBeOnTheScreen();
+});
+
+test('sends the notes with the booking', async () => {
+  const { bookSlot, addNotes } = await openBookingForm();
+  await addNotes('Gate code 1234');
+
+  await bookSlot('10:00 AM');
+
   expect(getRequestBodies('post', '/bookings')).toMatchObject([{ notes: 'Gate code 1234' }]);
 });
 

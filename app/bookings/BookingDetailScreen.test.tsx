@@ -4,7 +4,8 @@ import { Linking } from 'react-native';
 import { buildOwner, buildStaff } from '@/test/factories/account';
 import { buildBooking, buildBookingLead } from '@/test/factories/bookings';
 import { buildLead } from '@/test/factories/leads';
-import { getRequestBodies, mockApi } from '@/test/mockApi';
+import { buildPage, getRequestBodies, mockApi } from '@/test/mockApi';
+import { pressButton } from '@/test/pressButton';
 import { renderApp, type RenderAppOptions } from '@/test/renderApp';
 
 const DISMISS_URL = '/bookings/booking-1/dismiss';
@@ -20,19 +21,14 @@ async function openBooking(booking = buildBooking(), options: RenderAppOptions =
     members: [buildOwner(), buildStaff()],
     ...options,
   });
-
-  async function pressButton(name: string | RegExp) {
-    await user.press(await screen.findByRole('button', { name }));
-  }
-
-  return { user, pressButton };
+  return user;
 }
 
 test.each([
   { name: /Call/, expectedUrl: 'tel:5550100142' },
   { name: /Directions/, expectedUrl: 'https://maps.apple.com/?q=41%20Birch%20Avenue' },
 ])('opens $expectedUrl', async ({ name, expectedUrl }) => {
-  const { pressButton } = await openBooking();
+  await openBooking();
 
   await pressButton(name);
 
@@ -41,7 +37,7 @@ test.each([
 
 test('saves notes', async () => {
   mockApi.onPatch('/bookings/booking-1').reply(200, buildBooking({ notes: 'Side door' }));
-  const { user, pressButton } = await openBooking();
+  const user = await openBooking();
 
   await pressButton('Add notes');
   await user.paste(screen.getByLabelText('Notes'), 'Side door');
@@ -51,7 +47,7 @@ test('saves notes', async () => {
 });
 
 test('opens Upgrade when a free owner reschedules', async () => {
-  const { pressButton } = await openBooking();
+  await openBooking();
 
   await pressButton('Reschedule');
 
@@ -59,7 +55,7 @@ test('opens Upgrade when a free owner reschedules', async () => {
 });
 
 test('dismisses without an email when the switch is off', async () => {
-  const { user, pressButton } = await openBooking();
+  const user = await openBooking();
 
   await pressButton('Dismiss');
   await user.press(screen.getByRole('switch', { name: 'Email Priya' }));
@@ -70,9 +66,7 @@ test('dismisses without an email when the switch is off', async () => {
 });
 
 test('says that a customer without an email was not told of the dismissal', async () => {
-  const { pressButton } = await openBooking(
-    buildBooking({ lead: buildBookingLead({ hasEmail: false }) }),
-  );
+  await openBooking(buildBooking({ lead: buildBookingLead({ hasEmail: false }) }));
 
   await pressButton('Dismiss');
   await pressButton('Dismiss booking');
@@ -82,7 +76,7 @@ test('says that a customer without an email was not told of the dismissal', asyn
 
 test('changes the member on the free plan', async () => {
   mockApi.onPost(RESCHEDULE_URL).reply(200, buildBooking({ memberId: 'staff-1' }));
-  const { user, pressButton } = await openBooking();
+  const user = await openBooking();
 
   await pressButton(/Team member/);
   await user.press(screen.getByRole('radio', { name: 'Luis' }));
@@ -94,7 +88,7 @@ test('confirms a change to a member who is not working then', async () => {
   mockApi
     .onPost(RESCHEDULE_URL)
     .reply(422, { code: 'outside_hours', message: 'That time falls in time off.' });
-  const { user, pressButton } = await openBooking();
+  const user = await openBooking();
   await pressButton(/Team member/);
   await user.press(screen.getByRole('radio', { name: 'Luis' }));
 
@@ -108,7 +102,7 @@ test('confirms a change to a member who is not working then', async () => {
 
 test('archives the lead when a past booking is done', async () => {
   mockApi.onPost('/leads/lead-1/archive').reply(200, buildLead());
-  const { pressButton } = await openBooking(PAST_BOOKING);
+  await openBooking(PAST_BOOKING);
 
   await pressButton(/Done/);
 
@@ -117,7 +111,7 @@ test('archives the lead when a past booking is done', async () => {
 
 test('moves the lead of a past booking to Follow-up', async () => {
   mockApi.onPatch('/leads/lead-1').reply(200, buildLead({ stage: 'followup' }));
-  const { pressButton } = await openBooking(PAST_BOOKING);
+  await openBooking(PAST_BOOKING);
 
   await pressButton(/Follow up/);
 
@@ -127,7 +121,7 @@ test('moves the lead of a past booking to Follow-up', async () => {
 });
 
 test('books the lead of a past booking again', async () => {
-  const { pressButton } = await openBooking(PAST_BOOKING);
+  await openBooking(PAST_BOOKING);
 
   await pressButton(/Book again/);
 
@@ -148,4 +142,30 @@ test('lets read-only staff dismiss but not move their own booking', async () => 
 
   expect(await screen.findByRole('button', { name: 'Dismiss' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Reschedule' })).toBeNull();
+});
+
+test('opens the conversation', async () => {
+  await openBooking();
+
+  await pressButton(/Message/);
+
+  expect(await screen.findByPlaceholderText('Email Priya…')).toBeOnTheScreen();
+});
+
+test('does not return to a dismissed booking after Book again', async () => {
+  await openBooking(buildBooking({ status: 'dismissed' }));
+  await pressButton('Book again');
+  await screen.findByRole('heading', { name: 'Book Priya Raman' });
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Pipeline' })).toBeOnTheScreen();
+});
+
+test('says that Done keeps the upcoming bookings of the lead', async () => {
+  mockApi.onGet('/bookings').reply(200, buildPage([buildBooking({ id: 'booking-2' })]));
+
+  await openBooking(PAST_BOOKING);
+
+  expect(await screen.findByText(/Its upcoming bookings stay/)).toBeOnTheScreen();
 });

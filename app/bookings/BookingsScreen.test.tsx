@@ -4,6 +4,7 @@ import { setDeviceConnected } from '@/test/device';
 import { buildOwner, buildStaff } from '@/test/factories/account';
 import { buildBooking, buildBookingLead } from '@/test/factories/bookings';
 import { buildPage, mockApi } from '@/test/mockApi';
+import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
 import type { Booking } from '@/types/api';
 
@@ -70,7 +71,7 @@ test("marks a removed member's booking as needing someone", async () => {
   expect(await screen.findByText('Needs someone')).toBeOnTheScreen();
 });
 
-test('leads from an empty day to Pipeline', async () => {
+test('opens Pipeline from an empty day', async () => {
   const { user } = await openBookings([]);
 
   await user.press(await screen.findByRole('button', { name: 'See your leads' }));
@@ -87,4 +88,28 @@ test('opens a booking offline in a week that was never viewed', async () => {
   await user.press(await screen.findByRole('button', { name: /Priya Raman/ }));
 
   expect(await screen.findByText('41 Birch Avenue')).toBeOnTheScreen();
+});
+
+test('opens the next booked day from an empty day', async () => {
+  await openBookings([buildBooking({ start: '2027-01-20T15:00:00Z' })]);
+
+  await pressButton('Go to that day');
+
+  expect(await screen.findByRole('radio', { name: /January 20/ })).toBeChecked();
+});
+
+test('shows no time on the card of a 15-minute booking', async () => {
+  await openBookings([{ ...OWNER_BOOKING, end: '2027-01-11T15:15:00Z' }]);
+
+  expect(await screen.findByText('Priya Raman')).toBeOnTheScreen();
+  expect(screen.queryByText('10:00–10:15 AM')).toBeNull();
+});
+
+test('colors bookings by member', async () => {
+  await openBookings([OWNER_BOOKING, STAFF_BOOKING]);
+
+  await screen.findByText('Luis');
+
+  expect(screen.getByText('You')).toHaveStyle({ color: '#346556' });
+  expect(screen.getByText('Luis')).toHaveStyle({ color: '#1D4ED8' });
 });

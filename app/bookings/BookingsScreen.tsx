@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { BookingList } from '@/components/booking/BookingList';
 import { DayTimeline } from '@/components/booking/DayTimeline';
+import { EmptyDay } from '@/components/booking/EmptyDay';
 import { MemberFilterButton } from '@/components/booking/MemberFilterButton';
-import { NoBookings } from '@/components/booking/NoBookings';
 import { TimeZoneNote } from '@/components/booking/TimeZoneNote';
 import { WeekCalendar } from '@/components/booking/WeekCalendar';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -75,7 +75,9 @@ export function BookingsScreen() {
         <ScrollContent key={date} onRefresh={query.refetch}>
           <TimeZoneNote />
           {!bookings && <QueryFallback query={query} />}
-          {bookings && dayBookings.length === 0 && <NoBookings title="Nothing booked" />}
+          {bookings && dayBookings.length === 0 && (
+            <EmptyDay date={date} memberId={member?.id} onSelectDate={setSelectedDate} />
+          )}
           {dayBookings.length > 0 && <DayTimeline date={date} bookings={dayBookings} />}
         </ScrollContent>
       )}

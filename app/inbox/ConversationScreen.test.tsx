@@ -8,9 +8,8 @@ import { buildMessage, buildReply } from '@/test/factories/messages';
 import { emitLiveEvent } from '@/test/fakes/FakeWebSocket';
 import { buildPage, getRequestBodies, mockApi } from '@/test/mockApi';
 import { renderApp } from '@/test/renderApp';
-import { renderConversation } from '@/test/renderConversation';
+import { renderConversation, THREAD_URL } from '@/test/renderConversation';
 
-const THREAD_URL = '/leads/lead-1/messages';
 const FAILED_MESSAGE = buildMessage({ status: 'failed', failureReason: 'Their mailbox is full.' });
 
 test('starts with the request', async () => {
@@ -51,7 +50,7 @@ test.each([
   expect(await screen.findByText(expectedCaption)).toBeOnTheScreen();
 });
 
-test('links a web address without the full stop after it', async () => {
+test('excludes a trailing period from a linked URL', async () => {
   await renderConversation({ messages: [buildReply({ body: 'See https://example.com/oven.' })] });
 
   expect(await screen.findByRole('link', { name: 'https://example.com/oven' })).toBeOnTheScreen();

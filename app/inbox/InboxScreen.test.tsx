@@ -25,7 +25,7 @@ function findRow() {
   return screen.findByRole('button', { name: /Priya Raman/ });
 }
 
-test('leads from an empty inbox to Pipeline', async () => {
+test('opens Pipeline from an empty inbox', async () => {
   const { user } = await renderInbox([]);
 
   await user.press(await screen.findByRole('button', { name: 'See your leads' }));

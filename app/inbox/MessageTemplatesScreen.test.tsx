@@ -18,7 +18,7 @@ test('creates a template', async () => {
   await user.paste(screen.getByLabelText('Name'), 'Parking');
   await user.paste(screen.getByLabelText('Message'), 'Is there parking?');
 
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await user.press(screen.getByRole('button', { name: 'Save reply' }));
 
   expect(getRequestBodies('post', '/message-templates')).toEqual([
     { title: 'Parking', body: 'Is there parking?' },
@@ -30,7 +30,7 @@ test('edits a template', async () => {
   await user.press(screen.getByRole('button', { name: 'Edit Prices' }));
   await user.paste(screen.getByLabelText('Message'), 'It is $260.');
 
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await user.press(screen.getByRole('button', { name: 'Save reply' }));
 
   expect(getRequestBodies('put', '/message-templates/template-1')).toEqual([
     { title: 'Prices', body: 'It is $260.' },
@@ -42,7 +42,7 @@ test('shows a field error from the server', async () => {
   const user = await renderTemplates();
   await user.press(screen.getByRole('button', { name: 'New saved reply' }));
 
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await user.press(screen.getByRole('button', { name: 'Save reply' }));
 
   expect(await screen.findByRole('alert', { name: 'Fill this in.' })).toBeOnTheScreen();
 });

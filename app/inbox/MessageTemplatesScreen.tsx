@@ -14,7 +14,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { useMembership } from '@/context/MembershipContext';
 import { useMessageTemplates } from '@/hooks/useMessageTemplates';
 
-const USAGE_HINT = 'Write an answer once, then tap the lightning in any conversation to use it.';
+const USAGE_HINT = 'Write an answer once, then use it from the lightning bolt in any conversation.';
 
 export function MessageTemplatesScreen() {
   const { isReadOnly } = useMembership().member;

@@ -21,12 +21,19 @@ test('opens the created lead', async () => {
   expect(await screen.findByRole('heading', { name: 'Tom Okafor' })).toBeOnTheScreen();
 });
 
-test('shows a field error and keeps the input', async () => {
+test('shows a field error from the server', async () => {
   mockApi.onPost('/leads').reply(422, buildFieldErrors({ phone: 'Enter a phone number.' }));
 
   await submitLead();
 
   expect(await screen.findByRole('alert', { name: 'Enter a phone number.' })).toBeOnTheScreen();
+});
+
+test('keeps the input after a failed save', async () => {
+  mockApi.onPost('/leads').timeout();
+
+  await submitLead();
+
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tom Okafor');
 });
 

@@ -11,7 +11,7 @@ const EMPTY_STATE: EmptyStateProps = {
 
 export function ArchivedLeadsScreen() {
   return (
-    <Screen header={<StackHeader title="Archived" />}>
+    <Screen header={<StackHeader title="Archived leads" />}>
       <FilteredLeadList filters={{ archived: true }} emptyState={EMPTY_STATE} />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { buildOwner, buildStaff } from '@/test/factories/account';
 import { buildArchivedLead, buildLead } from '@/test/factories/leads';
+import { buildReminder } from '@/test/factories/reminders';
 import { buildPage, getRequestBodies, mockApi } from '@/test/mockApi';
 import { mockLeads } from '@/test/mockLeads';
 import { renderApp, type RenderAppOptions } from '@/test/renderApp';
@@ -126,13 +127,7 @@ test('assigns the lead to a staff member', async () => {
 });
 
 test('shows the next reminder', async () => {
-  const openReminder = {
-    id: 'reminder-1',
-    leadId: 'lead-1',
-    memberId: 'owner-1',
-    dueAt: '2027-01-14T14:00:00Z',
-    done: false,
-  };
+  const openReminder = buildReminder({ dueAt: '2027-01-14T14:00:00Z' });
 
   await openLead(buildLead({ openReminder }));
 

@@ -2,6 +2,7 @@ import { Fragment, useState } from 'react';
 
 import { LeadBookings } from '@/components/booking/LeadBookings';
 import { AssigneeRow } from '@/components/lead/AssigneeRow';
+import { BookAppointmentButton } from '@/components/lead/BookAppointmentButton';
 import { LeadMenu } from '@/components/lead/LeadMenu';
 import { LeadNotes } from '@/components/lead/LeadNotes';
 import { LeadProfileCard } from '@/components/lead/LeadProfileCard';
@@ -12,7 +13,6 @@ import { RelatedLeads } from '@/components/lead/RelatedLeads';
 import { RequestPhotos } from '@/components/lead/RequestPhotos';
 import { ReminderSheet } from '@/components/reminder/ReminderSheet';
 import { ReadOnlyBanner } from '@/components/staff/ReadOnlyBanner';
-import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -62,11 +62,7 @@ export function LeadDetailScreen({ navigation, route }: RootScreenProps<'LeadDet
             </ScrollContent>
             {isEditable && (
               <ScreenFooter>
-                <Button
-                  icon="calendar-outline"
-                  label="Book appointment"
-                  onPress={() => navigation.navigate('BookAppointment', { leadId })}
-                />
+                <BookAppointmentButton leadId={leadId} />
               </ScreenFooter>
             )}
             {isReminderSheetOpen && (

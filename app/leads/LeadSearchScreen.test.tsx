@@ -40,7 +40,7 @@ test('opens the archived leads', async () => {
   mockLeads(buildArchivedLead());
   const { user } = await renderApp({ path: 'leads/search' });
 
-  await user.press(await screen.findByText('Archived'));
+  await user.press(await screen.findByText('Archived leads'));
 
   expect(await screen.findByText('Archived · Done')).toBeOnTheScreen();
 });
@@ -48,6 +48,6 @@ test('opens the archived leads', async () => {
 test('hides Recently deleted from staff', async () => {
   await renderApp({ path: 'leads/search', member: buildStaff() });
 
-  expect(await screen.findByText('Archived')).toBeOnTheScreen();
+  expect(await screen.findByText('Archived leads')).toBeOnTheScreen();
   expect(screen.queryByText('Recently deleted')).not.toBeOnTheScreen();
 });

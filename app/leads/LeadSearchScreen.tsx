@@ -1,17 +1,13 @@
 import { useState } from 'react';
 
 import { FilteredLeadList } from '@/components/lead/FilteredLeadList';
+import { InactiveLeadsMenu } from '@/components/lead/InactiveLeadsMenu';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SearchField } from '@/components/ui/SearchField';
-import { SectionHeading } from '@/components/ui/SectionHeading';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { useMembership } from '@/context/MembershipContext';
 import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
-import type { RootScreenProps } from '@/navigation/types';
 
 const NO_MATCH_STATE: EmptyStateProps = {
   icon: 'search-outline',
@@ -19,8 +15,7 @@ const NO_MATCH_STATE: EmptyStateProps = {
   message: 'Try part of a name, or the last digits of a phone number.',
 };
 
-export function LeadSearchScreen({ navigation }: RootScreenProps<'LeadSearch'>) {
-  const { isOwner } = useMembership();
+export function LeadSearchScreen() {
   const [inputText, setInputText] = useState('');
   const search = useDebouncedSearch(inputText);
 
@@ -41,23 +36,7 @@ export function LeadSearchScreen({ navigation }: RootScreenProps<'LeadSearch'>) 
         <FilteredLeadList filters={{ search }} emptyState={NO_MATCH_STATE} />
       ) : (
         <ScrollContent>
-          <SectionHeading title="Not in your pipeline" />
-          <RowGroup>
-            <ListRow
-              icon="archive-outline"
-              title="Archived"
-              subtitle="Done, lost and spam. Search finds these too."
-              onPress={() => navigation.navigate('ArchivedLeads')}
-            />
-            {isOwner && (
-              <ListRow
-                icon="trash-outline"
-                title="Recently deleted"
-                subtitle="Restore a lead within 30 days."
-                onPress={() => navigation.navigate('DeletedLeads')}
-              />
-            )}
-          </RowGroup>
+          <InactiveLeadsMenu />
         </ScrollContent>
       )}
     </Screen>

@@ -1,15 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { VerificationBanner } from '@/components/account/VerificationBanner';
 import { AddLeadButton } from '@/components/lead/AddLeadButton';
 import { LeadCard } from '@/components/lead/LeadCard';
+import { PipelineBanners } from '@/components/lead/PipelineBanners';
 import { PipelineEmptyState } from '@/components/lead/PipelineEmptyState';
 import { StageTiles } from '@/components/lead/StageTiles';
-import { NotificationBanner } from '@/components/notification/NotificationBanner';
-import { FailedMessagesBanner } from '@/components/offline/FailedMessagesBanner';
 import { DueRemindersBanner } from '@/components/reminder/DueRemindersBanner';
-import { ReadOnlyBanner } from '@/components/staff/ReadOnlyBanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -47,10 +44,7 @@ export function PipelineScreen({ navigation }: TabScreenProps<'Pipeline'>) {
   );
   const listHeader = (
     <>
-      <ReadOnlyBanner />
-      <FailedMessagesBanner />
-      <VerificationBanner />
-      <NotificationBanner />
+      <PipelineBanners hasLeads={Object.values(counts ?? {}).some((count) => count > 0)} />
       <StageTiles counts={counts} value={stage} onChange={setStage} />
       <DueRemindersBanner />
       {Boolean(leadsQuery.data?.length) && (

@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAccount, buildStaff } from '@/test/factories/account';
+import { buildLead } from '@/test/factories/leads';
 import { buildReminder } from '@/test/factories/reminders';
 import { confirmPickerValue } from '@/test/fakes/FakeDateTimePicker';
 import { createMockPushService } from '@/test/fakes/push';
 import { buildFieldErrors, buildPage, getRequestBodies, mockApi } from '@/test/mockApi';
+import { mockLeads } from '@/test/mockLeads';
+import { pressButton } from '@/test/pressButton';
 import { renderApp, type RenderAppOptions } from '@/test/renderApp';
 
 const REMINDER_URL = '/leads/lead-1/reminder';
@@ -124,4 +127,19 @@ test('opens from the Pipeline banner, which counts reminders due by the end of t
   await user.press(await screen.findByRole('button', { name: '2 follow-ups due today' }));
 
   expect(await screen.findByRole('heading', { name: 'Reminders' })).toBeOnTheScreen();
+});
+
+test('opens the conversation from Contact', async () => {
+  mockLeads(buildLead());
+  await renderReminders();
+
+  await pressButton('Contact');
+
+  expect(await screen.findByPlaceholderText('Email Priya…')).toBeOnTheScreen();
+});
+
+test('shows the current due time in the snooze sheet', async () => {
+  await openSnoozeSheet();
+
+  expect(screen.getByText('Currently: Today at 9:00 AM')).toBeOnTheScreen();
 });

@@ -15,7 +15,7 @@ test('sends only the fields of this form', async () => {
   mockApi.onPatch('/business').reply(200, buildBusiness());
   const user = await editField('Phone (optional)', '555 010 0100');
 
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await user.press(screen.getByRole('button', { name: 'Save details' }));
 
   expect(getRequestBodies('patch', '/business')).toEqual([
     {
@@ -31,7 +31,7 @@ test('shows the saved name in Settings', async () => {
   mockApi.onPatch('/business').reply(200, buildBusiness({ name: 'Oak Cleaning' }));
   const user = await editField('Business name', 'Oak Cleaning');
 
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await user.press(screen.getByRole('button', { name: 'Save details' }));
 
   expect(await screen.findByText('Oak Cleaning · Eastern Time')).toBeOnTheScreen();
 });
@@ -40,7 +40,7 @@ test('shows a field error from the server', async () => {
   mockApi.onPatch('/business').reply(422, buildFieldErrors({ phone: 'Enter a phone number.' }));
   const user = await editField('Phone (optional)', '12');
 
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await user.press(screen.getByRole('button', { name: 'Save details' }));
 
   expect(await screen.findByRole('alert', { name: 'Enter a phone number.' })).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ export function BusinessDetailsScreen({ navigation }: RootScreenProps<'BusinessD
 
   return (
     <Screen header={<StackHeader title="Business details" />}>
-      <FormContent control={form.control} submitLabel="Save" onSubmit={submitForm}>
+      <FormContent control={form.control} submitLabel="Save details" onSubmit={submitForm}>
         <FormTextField
           control={form.control}
           name="name"

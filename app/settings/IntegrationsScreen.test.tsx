@@ -17,7 +17,7 @@ jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(),
 }));
 
-const CONNECTION_PATH = '/calendar/connection';
+const CONNECTION_URL = '/calendar/connection';
 const CONSENT_URL = 'https://accounts.example.com/consent';
 const REDIRECT_PATH = 'integrations?code=4%2Fabc&state=state-1';
 const REDIRECT_URL = `porchlight://${REDIRECT_PATH}`;
@@ -27,7 +27,7 @@ async function openIntegrations(
   connection: Partial<CalendarConnection> = {},
   options: RenderAppOptions = {},
 ) {
-  mockApi.onGet(CONNECTION_PATH).reply(200, buildCalendarConnection(connection));
+  mockApi.onGet(CONNECTION_URL).reply(200, buildCalendarConnection(connection));
   const { user } = await renderApp({ path: 'integrations', ...options });
   await screen.findByText('Google Calendar', { includeHiddenElements: true });
   return user;
@@ -37,8 +37,8 @@ describe('Google Calendar', () => {
   beforeEach(() => {
     const connection = buildCalendarConnection({ status: 'connected' });
     mockApi.onPost('/calendar/authorizations').reply(201, { url: CONSENT_URL });
-    mockApi.onPost(CONNECTION_PATH).reply(200, connection);
-    mockApi.onPatch(CONNECTION_PATH).reply(200, { ...connection, shouldBlockBusyTimes: true });
+    mockApi.onPost(CONNECTION_URL).reply(200, connection);
+    mockApi.onPatch(CONNECTION_URL).reply(200, { ...connection, shouldBlockBusyTimes: true });
     jest.mocked(openAuthSessionAsync).mockResolvedValue({ type: 'success', url: REDIRECT_URL });
   });
 
@@ -55,17 +55,13 @@ describe('Google Calendar', () => {
 
     await user.press(screen.getByRole('button', CONNECT_BUTTON));
 
-    expect(getRequestBodies('post', CONNECTION_PATH)).toEqual([
-      { code: '4/abc', state: 'state-1' },
-    ]);
+    expect(getRequestBodies('post', CONNECTION_URL)).toEqual([{ code: '4/abc', state: 'state-1' }]);
   });
 
   test('sends the code and state of a link that opens the app', async () => {
     await openIntegrations({}, { path: REDIRECT_PATH });
 
-    expect(getRequestBodies('post', CONNECTION_PATH)).toEqual([
-      { code: '4/abc', state: 'state-1' },
-    ]);
+    expect(getRequestBodies('post', CONNECTION_URL)).toEqual([{ code: '4/abc', state: 'state-1' }]);
   });
 
   test.each<WebBrowserAuthSessionResult>([
@@ -81,7 +77,7 @@ describe('Google Calendar', () => {
     await user.press(screen.getByRole('button', CONNECT_BUTTON));
 
     expect(await screen.findByText('Calendar connected')).toBeOnTheScreen();
-    expect(getRequestBodies('post', CONNECTION_PATH)).toHaveLength(1);
+    expect(getRequestBodies('post', CONNECTION_URL)).toHaveLength(1);
   });
 
   test('sends nothing when the browser is closed', async () => {
@@ -90,7 +86,7 @@ describe('Google Calendar', () => {
 
     await user.press(screen.getByRole('button', CONNECT_BUTTON));
 
-    expect(getRequestBodies('post', CONNECTION_PATH)).toEqual([]);
+    expect(getRequestBodies('post', CONNECTION_URL)).toEqual([]);
   });
 
   test('shows an error when consent is denied', async () => {
@@ -109,7 +105,7 @@ describe('Google Calendar', () => {
   });
 
   test('reverts the busy times switch when saving fails', async () => {
-    mockApi.onPatch(CONNECTION_PATH).networkError();
+    mockApi.onPatch(CONNECTION_URL).networkError();
     const user = await openIntegrations({ status: 'connected' });
 
     await user.press(screen.getByRole('switch', { name: 'Block busy times' }));
@@ -125,7 +121,7 @@ describe('Google Calendar', () => {
   });
 
   test('disconnects after confirmation', async () => {
-    mockApi.onDelete(CONNECTION_PATH).reply(200, buildCalendarConnection());
+    mockApi.onDelete(CONNECTION_URL).reply(200, buildCalendarConnection());
     const user = await openIntegrations({ status: 'connected' });
 
     await user.press(screen.getByRole('button', { name: 'Disconnect' }));

@@ -51,3 +51,11 @@ test('counts active and invited members', async () => {
 
   expect(await screen.findByText('2 members, 1 invited')).toBeOnTheScreen();
 });
+
+test('opens Plan from the plan badge', async () => {
+  const user = await openMore();
+
+  await user.press(screen.getByRole('button', { name: 'Free plan' }));
+
+  expect(await screen.findByRole('heading', { name: 'Plan' })).toBeOnTheScreen();
+});

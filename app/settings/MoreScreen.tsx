@@ -1,6 +1,8 @@
 import { BusinessMenu } from '@/components/account/BusinessMenu';
 import { IntegrationsRow } from '@/components/account/IntegrationsRow';
 import { ProfileCard } from '@/components/account/ProfileCard';
+import { WorkingHoursRow } from '@/components/hours/WorkingHoursRow';
+import { InactiveLeadsMenu } from '@/components/lead/InactiveLeadsMenu';
 import { ReadOnlyBanner } from '@/components/staff/ReadOnlyBanner';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -10,7 +12,6 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useMembership } from '@/context/MembershipContext';
 import type { TabScreenProps } from '@/navigation/types';
-import { formatWeeklyHours } from '@/utils/weeklyHours';
 
 export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
   const { business, member, isOwner } = useMembership();
@@ -24,11 +25,12 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
 
         <SectionHeading title="You" />
         <RowGroup>
+          <WorkingHoursRow member={member} />
           <ListRow
-            icon="time-outline"
-            title="Working hours"
-            subtitle={formatWeeklyHours(member.hours)}
-            onPress={() => navigation.navigate('WorkingHours', { memberId: member.id })}
+            icon="flash-outline"
+            title="Saved replies"
+            subtitle="Messages you send again and again"
+            onPress={() => navigation.navigate('MessageTemplates')}
           />
           {!isOwner && <IntegrationsRow />}
           <ListRow
@@ -39,29 +41,7 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
           />
         </RowGroup>
 
-        <SectionHeading title="Leads" />
-        <RowGroup>
-          <ListRow
-            icon="chatbox-ellipses-outline"
-            title="Saved replies"
-            subtitle="Messages you send again and again"
-            onPress={() => navigation.navigate('MessageTemplates')}
-          />
-          <ListRow
-            icon="archive-outline"
-            title="Archived leads"
-            subtitle="Done, lost and spam"
-            onPress={() => navigation.navigate('ArchivedLeads')}
-          />
-          {isOwner && (
-            <ListRow
-              icon="trash-outline"
-              title="Recently deleted"
-              subtitle="Restore a lead within 30 days"
-              onPress={() => navigation.navigate('DeletedLeads')}
-            />
-          )}
-        </RowGroup>
+        <InactiveLeadsMenu />
       </ScrollContent>
     </Screen>
   );

@@ -154,7 +154,7 @@ test('restores an earlier purchase', async () => {
   expect(await screen.findByText('Your subscription is restored')).toBeOnTheScreen();
 });
 
-test('says so when there is nothing to restore', async () => {
+test('shows an error when there is no purchase to restore', async () => {
   const { user } = await renderUpgrade();
 
   await user.press(await screen.findByRole('button', { name: 'Restore purchase' }));

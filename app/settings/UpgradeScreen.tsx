@@ -27,7 +27,7 @@ export function UpgradeScreen({ navigation, route }: RootScreenProps<'Upgrade'>)
   const isFocused = useIsFocused();
   // Until the subscription loads, assume that a business that never had Pro can start the trial.
   const isTrialAvailable = useSubscription().data?.isTrialAvailable ?? !business.proExpiresAt;
-  const requested = PRO_FEATURES.find(({ feature }) => feature === route.params?.feature);
+  const requestedFeature = PRO_FEATURES.find(({ feature }) => feature === route.params?.feature);
 
   // Closing on Pro lets useProGate resume the action that opened this screen.
   useEffect(() => {
@@ -45,9 +45,9 @@ export function UpgradeScreen({ navigation, route }: RootScreenProps<'Upgrade'>)
       <ScrollContent style={styles.content}>
         <PlanHero
           badge={<Badge tone="pro" label="Porchlight Pro" />}
-          {...(requested?.introduction ?? GENERAL_INTRODUCTION)}
+          {...(requestedFeature?.introduction ?? GENERAL_INTRODUCTION)}
         />
-        <ProFeatureList firstFeature={requested?.feature} />
+        <ProFeatureList firstFeature={requestedFeature?.feature} />
         {isOwner ? (
           <OfferDetails isTrialAvailable={isTrialAvailable} />
         ) : (

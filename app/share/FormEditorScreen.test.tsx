@@ -4,6 +4,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { buildBusiness } from '@/test/factories/account';
 import { buildFormField, buildQuoteForm } from '@/test/factories/form';
 import { buildFieldErrors, getRequestBodies, mockApi } from '@/test/mockApi';
+import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
 import type { QuoteForm } from '@/types/api';
 
@@ -16,11 +17,7 @@ async function renderEditor(overrides: Partial<QuoteForm> = {}) {
   mockApi.onGet('/form').reply(200, buildQuoteForm(overrides));
   const { user } = await renderApp({ path: 'form' });
   await screen.findByText('Always asked');
-
-  function pressButton(name: string | RegExp) {
-    return user.press(screen.getByRole('button', { name }));
-  }
-  return { user, pressButton };
+  return user;
 }
 
 function getSavedForm() {
@@ -39,7 +36,7 @@ test('shows the fixed fields without a way to edit them', async () => {
 });
 
 test('adds a list with one choice per line', async () => {
-  const { user, pressButton } = await renderEditor();
+  const user = await renderEditor();
 
   await pressButton('Add field');
   await user.paste(screen.getByLabelText('Question'), 'Service');
@@ -54,7 +51,7 @@ test('adds a list with one choice per line', async () => {
 });
 
 test('makes one field required and leaves the others unchanged', async () => {
-  const { user, pressButton } = await renderEditor({ fields: [ROOMS, PETS] });
+  const user = await renderEditor({ fields: [ROOMS, PETS] });
 
   await pressButton(/Pets/);
   await user.press(screen.getByRole('switch', { name: 'Required' }));
@@ -65,7 +62,7 @@ test('makes one field required and leaves the others unchanged', async () => {
 
 test('shows the error of the server beside the input', async () => {
   mockApi.onPut('/form').reply(422, buildFieldErrors({ 'fields.1.label': 'Fill this in.' }));
-  const { pressButton } = await renderEditor({ fields: [ROOMS] });
+  await renderEditor({ fields: [ROOMS] });
 
   await pressButton('Add field');
   await pressButton('Save field');
@@ -74,7 +71,7 @@ test('shows the error of the server beside the input', async () => {
 });
 
 test('removes a field after confirmation', async () => {
-  const { pressButton } = await renderEditor({ fields: [ROOMS, PETS] });
+  await renderEditor({ fields: [ROOMS, PETS] });
 
   await pressButton(/Rooms/);
   await pressButton('Remove field');
@@ -84,7 +81,7 @@ test('removes a field after confirmation', async () => {
 });
 
 test('reorders the fields', async () => {
-  const { pressButton } = await renderEditor({ fields: [ROOMS, PETS] });
+  await renderEditor({ fields: [ROOMS, PETS] });
 
   await pressButton('Reorder');
   await pressButton('Move Pets up');
@@ -100,7 +97,7 @@ test('offers no new field at the limit', async () => {
 });
 
 test('saves the thank-you text', async () => {
-  const { user, pressButton } = await renderEditor();
+  const user = await renderEditor();
 
   await pressButton(/Thank-you text/);
   await user.paste(screen.getByLabelText('Message'), 'We reply within a day.');
@@ -114,7 +111,7 @@ test.each([
   ['Email the thank-you', { isAcknowledgementEnabled: false }],
 ])('saves the "%s" switch', async (name, expectedBody) => {
   mockApi.onPatch('/business').reply(200, buildBusiness(expectedBody));
-  const { user } = await renderEditor();
+  const user = await renderEditor();
 
   await user.press(screen.getByRole('switch', { name }));
 
@@ -123,7 +120,7 @@ test.each([
 
 test('switches back when a setting cannot be saved', async () => {
   mockApi.onPatch('/business').networkError();
-  const { user } = await renderEditor();
+  const user = await renderEditor();
 
   await user.press(screen.getByRole('switch', { name: 'Ask for photos' }));
 
@@ -132,7 +129,7 @@ test('switches back when a setting cannot be saved', async () => {
 });
 
 test('previews the public page', async () => {
-  const { pressButton } = await renderEditor();
+  await renderEditor();
 
   await pressButton('Preview form');
 

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { Dimensions } from 'react-native';
 
 import { buildStaff } from '@/test/factories/account';
 import { buildQuoteForm } from '@/test/factories/form';
@@ -98,4 +99,18 @@ test('offers staff no form editor', async () => {
   await renderShare('Link and QR', { member: buildStaff() });
 
   expect(screen.queryByRole('button', { name: 'Edit form' })).not.toBeOnTheScreen();
+});
+
+describe('on a compact screen', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, height: 568 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test('shows Share link above the QR code', async () => {
+    await renderShare();
+
+    const [firstElement] = screen.getAllByText(/Share link|Scan to request a quote/);
+
+    expect(firstElement).toHaveTextContent('Share link');
+  });
 });

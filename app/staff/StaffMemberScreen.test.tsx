@@ -20,7 +20,7 @@ test('renames the member', async () => {
 
   await user.press(await screen.findByRole('button', { name: /^Name/ }));
   await user.paste(screen.getByLabelText('Name'), 'Luis O.');
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await user.press(screen.getByRole('button', { name: 'Save name' }));
 
   expect(getRequestBodies('patch', '/members/staff-1')).toEqual([{ name: 'Luis O.' }]);
 });

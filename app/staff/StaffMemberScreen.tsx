@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { WorkingHoursRow } from '@/components/hours/WorkingHoursRow';
 import { MemberContent } from '@/components/staff/MemberContent';
 import { MemberNameSheet } from '@/components/staff/MemberNameSheet';
 import { MemberProfile } from '@/components/staff/MemberProfile';
@@ -12,7 +13,6 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackHeader } from '@/components/ui/StackHeader';
 import type { RootScreenProps } from '@/navigation/types';
 import type { CalendarStatus, Member } from '@/types/api';
-import { formatWeeklyHours } from '@/utils/weeklyHours';
 
 const CALENDAR_STATUS_LABELS: Record<CalendarStatus, string> = {
   connected: 'Connected',
@@ -45,12 +45,7 @@ function MemberDetails({ member }: { member: Member }) {
           subtitle={member.name}
           onPress={() => setOpenSheet('name')}
         />
-        <ListRow
-          icon="time-outline"
-          title="Working hours"
-          subtitle={formatWeeklyHours(member.hours)}
-          onPress={() => navigation.navigate('WorkingHours', { memberId: member.id })}
-        />
+        <WorkingHoursRow member={member} />
         <ListRow
           icon="airplane-outline"
           title="Time off"

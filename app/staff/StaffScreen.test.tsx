@@ -24,7 +24,7 @@ async function fillInvitation() {
   return user;
 }
 
-test('explains staff to an owner who works alone', async () => {
+test('shows the empty state when the owner is the only member', async () => {
   await renderStaff();
 
   expect(screen.getByRole('heading', { name: 'Just you so far' })).toBeOnTheScreen();

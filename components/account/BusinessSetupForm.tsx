@@ -33,7 +33,7 @@ export function BusinessSetupForm({ children }: PropsWithChildren) {
   return (
     <AuthLayout
       title="Set up your business"
-      subtitle="A few details, and your quote form is live. Joining a team? Open your invitation email instead."
+      subtitle="A few details, and your quote form is live. Joining a team? Use your invitation email."
       footer={<SubmitButton control={form.control} label="Create business" onPress={submitForm} />}
     >
       <FormTextField

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { PlanBadge } from '@/components/subscription/PlanBadge';
+import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { HeroCard } from '@/components/ui/HeroCard';
@@ -8,6 +10,7 @@ import { spacing } from '@/constants/theme';
 import { useMembership } from '@/context/MembershipContext';
 
 export function ProfileCard() {
+  const navigation = useNavigation();
   const { member, isOwner } = useMembership();
   return (
     <HeroCard style={styles.card}>
@@ -22,9 +25,13 @@ export function ProfileCard() {
           </AppText>
         </View>
         {isOwner && (
-          <View>
+          <AppPressable
+            accessibilityHint="Opens your plan"
+            hitSlop={spacing.md}
+            onPress={() => navigation.navigate('Subscription')}
+          >
             <PlanBadge />
-          </View>
+          </AppPressable>
         )}
       </View>
     </HeroCard>

@@ -10,9 +10,9 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTimeZones } from '@/hooks/useBusiness';
 import type { Timezone } from '@/types/api';
-import { playSelectionHaptic } from '@/utils/feedback';
+import { playSelectionHaptic, showErrorToast } from '@/utils/feedback';
 import { joinDetails } from '@/utils/text';
-import { findTimeZone, searchTimeZones } from '@/utils/timeZones';
+import { findSupportedKey, findTimeZone, searchTimeZones } from '@/utils/timeZones';
 
 // Holds the sheet at full height, so that the search field does not move as results change.
 const RESULTS_HEIGHT_RATIO = 0.8;
@@ -23,7 +23,15 @@ interface TimeZoneSheetProps {
   onClose: () => void;
 }
 
-export function TimeZoneSheet({ value, onChange, onClose }: TimeZoneSheetProps) {
+export function TimeZoneSheet(props: TimeZoneSheetProps) {
+  return (
+    <Sheet title="Time zone" onClose={props.onClose}>
+      <TimeZoneSearch {...props} />
+    </Sheet>
+  );
+}
+
+function TimeZoneSearch({ value, onChange, onClose }: TimeZoneSheetProps) {
   const timeZonesQuery = useTimeZones();
   const [searchText, setSearchText] = useState('');
   const minHeight = useWindowDimensions().height * RESULTS_HEIGHT_RATIO;
@@ -32,13 +40,16 @@ export function TimeZoneSheet({ value, onChange, onClose }: TimeZoneSheetProps) 
   const results = searchTimeZones(timeZones, searchText, value);
 
   function selectTimeZone(timeZone: Timezone) {
+    const key = findSupportedKey(timeZone);
+    if (!key) return showErrorToast("This phone doesn't know that time zone. Pick a nearby city.");
+
     playSelectionHaptic();
     onClose();
-    if (timeZone !== selectedTimeZone) onChange(timeZone.key);
+    if (timeZone !== selectedTimeZone) onChange(key);
   }
 
   return (
-    <Sheet title="Time zone" onClose={onClose}>
+    <>
       <SearchField
         placeholder="Search by city or country"
         value={searchText}
@@ -72,6 +83,6 @@ export function TimeZoneSheet({ value, onChange, onClose }: TimeZoneSheetProps) 
           </AppPressable>
         ))}
       </View>
-    </Sheet>
+    </>
   );
 }

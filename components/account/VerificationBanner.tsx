@@ -5,7 +5,7 @@ import { ChangeEmailSheet } from '@/components/account/ChangeEmailSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconBox } from '@/components/ui/IconBox';
+import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/theme';
 import { useAccount, useResendVerificationEmail } from '@/hooks/useAccount';
 import { showSuccessToast } from '@/utils/feedback';
@@ -24,28 +24,24 @@ export function VerificationBanner() {
 
   return (
     <Card style={styles.card}>
-      <IconBox icon="mail-unread-outline" tone="info" />
-      <View style={styles.content}>
+      <View style={styles.text}>
         <AppText variant="bodyStrong">Verify your email</AppText>
-        <AppText variant="caption" color="textSecondary">
-          Open the link we sent to {user.email}.
+        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+          {user.email}
         </AppText>
-        <View style={styles.actions}>
-          <Button
-            variant="text"
-            label="Resend"
-            isLoading={resendEmail.isPending}
-            onPress={resendLink}
-            style={styles.action}
-          />
-          <Button
-            variant="text"
-            label="Change email"
-            onPress={() => setIsChangingEmail(true)}
-            style={styles.action}
-          />
-        </View>
       </View>
+      <Button
+        variant="text"
+        label="Resend"
+        isLoading={resendEmail.isPending}
+        onPress={resendLink}
+      />
+      <IconButton
+        variant="tinted"
+        icon="create-outline"
+        label="Change email"
+        onPress={() => setIsChangingEmail(true)}
+      />
       {isChangingEmail && (
         <ChangeEmailSheet user={user} onClose={() => setIsChangingEmail(false)} />
       )}
@@ -54,8 +50,12 @@ export function VerificationBanner() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.md, paddingBottom: 0 },
-  content: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
-  action: { paddingHorizontal: 0 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
 });

@@ -9,7 +9,7 @@ import { radius, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/ThemeContext';
 import type { Attachment } from '@/types/api';
 
-const THUMBNAIL_SIZE = 96;
+const THUMBNAIL_SIZE = 88;
 
 /** Thumbnails that open the photo viewer, followed by the other files. */
 export function AttachmentList({ attachments }: { attachments: Attachment[] }) {

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,6 +31,7 @@ export function PhotoViewer({ photos, initialPhoto, onClose }: PhotoViewerProps)
 
   return (
     <Modal animationType="fade" onRequestClose={onClose}>
+      <StatusBar style="light" />
       <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={styles.toolbar}>
           <IconButton icon="close" label="Close" onPress={onClose} />

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { radius, sizes, spacing } from '@/constants/theme';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
 const WIDE_GUTTER_MIN_WIDTH = 360;
 
@@ -22,6 +23,7 @@ interface AuthLayoutProps extends PropsWithChildren {
 
 export function AuthLayout({ title, subtitle, hasBackButton, footer, children }: AuthLayoutProps) {
   const extraGutter = useExtraGutter();
+  const isCompactHeight = useIsCompactHeight();
   const header = (
     <HeaderFrame hasBorder={false}>{hasBackButton ? <BackButton /> : <Wordmark />}</HeaderFrame>
   );
@@ -29,8 +31,8 @@ export function AuthLayout({ title, subtitle, hasBackButton, footer, children }:
   return (
     <Screen header={header} background="surface">
       <ScrollContent style={{ paddingHorizontal: spacing.lg + extraGutter }}>
-        <View style={styles.introduction}>
-          <AppText variant="display" role="heading">
+        <View style={[styles.introduction, isCompactHeight && styles.compactIntroduction]}>
+          <AppText variant={isCompactHeight ? 'displaySmall' : 'display'} role="heading">
             {title}
           </AppText>
           <AppText color="textSecondary">{subtitle}</AppText>
@@ -64,6 +66,7 @@ function Wordmark() {
 const styles = StyleSheet.create({
   footer: { gap: spacing.sm },
   introduction: { gap: spacing.sm, marginTop: spacing.xl, marginBottom: spacing.lg },
+  compactIntroduction: { marginTop: 0, marginBottom: spacing.xs },
   wordmark: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

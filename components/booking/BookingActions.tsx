@@ -14,18 +14,19 @@ import { needsManualNotice } from '@/utils/bookingText';
 
 interface BookingActionsProps {
   booking: Booking;
+  hasEnded: boolean;
   canReschedule: boolean;
 }
 
 /** The footer of a scheduled booking. It stays mounted after a dismissal, to offer the SMS. */
-export function BookingActions({ booking, canReschedule }: BookingActionsProps) {
+export function BookingActions({ booking, hasEnded, canReschedule }: BookingActionsProps) {
   const navigation = useNavigation();
-  const runOnPro = useProGate('reschedule');
+  const requirePro = useProGate('reschedule');
   const dismissal = useDismissBooking(booking.id);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function openReschedule() {
-    runOnPro(() => navigation.navigate('Reschedule', { bookingId: booking.id }));
+    requirePro(() => navigation.navigate('Reschedule', { bookingId: booking.id }));
   }
 
   return (
@@ -40,7 +41,12 @@ export function BookingActions({ booking, canReschedule }: BookingActionsProps) 
               style={styles.button}
             />
             {canReschedule && (
-              <Button label="Reschedule" onPress={openReschedule} style={styles.button} />
+              <Button
+                variant={hasEnded ? 'secondary' : 'primary'}
+                label="Reschedule"
+                onPress={openReschedule}
+                style={styles.button}
+              />
             )}
           </View>
         </ScreenFooter>

@@ -4,34 +4,41 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { BookingMemberBadge } from '@/components/booking/BookingMemberBadge';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
-import { radius, spacing, type Theme } from '@/constants/theme';
+import { radius, spacing, tones, type Theme } from '@/constants/theme';
 import { useTimeZone } from '@/context/MembershipContext';
-import { useStyles } from '@/context/ThemeContext';
+import { useStyles, useTheme } from '@/context/ThemeContext';
 import { useBookingMember } from '@/hooks/useBookingMember';
+import { useBookingTone } from '@/hooks/useBookingTone';
 import type { Booking } from '@/types/api';
 import { summarizeBooking } from '@/utils/bookingText';
 import { formatTimeRange } from '@/utils/dateFormats';
 import { joinDetails } from '@/utils/text';
 
+/** `small` has the name only, `medium` adds one line of details, and `large` a line for each. */
+export type BookingCardSize = 'small' | 'medium' | 'large';
+
 interface BookingCardProps {
   booking: Booking;
+  size?: BookingCardSize;
   /** Names the member in the details instead of a badge, and omits the address. */
   isNarrow?: boolean;
-  /** Joins the details into one line. */
-  isShort?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function BookingCard({ booking, isNarrow, isShort, style }: BookingCardProps) {
+export function BookingCard({ booking, size = 'large', isNarrow, style }: BookingCardProps) {
   const styles = useStyles(createStyles);
+  const { colors } = useTheme();
   const navigation = useNavigation();
-  const { label: memberLabel, needsMember } = useBookingMember(booking);
+  const memberLabel = useBookingMember(booking).label;
+  const accentColor = tones[useBookingTone(booking)].foreground;
   const timeRange = formatTimeRange(booking.start, booking.end, useTimeZone());
   const { name, address } = booking.lead;
-  const details = [isNarrow ? memberLabel : null, timeRange, summarizeBooking(booking)];
-  const lines = isShort
-    ? [joinDetails(...details)]
-    : [...details, !isNarrow && address].filter(Boolean);
+  const [mainDetail, ...otherDetails] = [
+    isNarrow && memberLabel,
+    timeRange,
+    summarizeBooking(booking),
+    !isNarrow && size === 'large' && address,
+  ].filter(Boolean);
 
   return (
     <AppPressable
@@ -39,21 +46,32 @@ export function BookingCard({ booking, isNarrow, isShort, style }: BookingCardPr
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
       style={[styles.card, style]}
     >
-      <View style={[styles.accent, needsMember && styles.warningAccent]} />
-      <View
-        style={[styles.content, isNarrow && styles.narrowContent, isShort && styles.shortContent]}
-      >
+      <View style={{ width: spacing.xs, backgroundColor: colors[accentColor] }} />
+      <View style={[styles.content, styles[size], isNarrow && styles.narrowContent]}>
         <View style={styles.titleRow}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <AppText
+            variant={isNarrow ? 'captionStrong' : 'bodyStrong'}
+            numberOfLines={1}
+            style={styles.name}
+          >
             {name}
           </AppText>
           {!isNarrow && <BookingMemberBadge booking={booking} />}
         </View>
-        {lines.map((line, index) => (
-          <AppText key={index} variant="caption" color="textSecondary" numberOfLines={1}>
-            {line}
+        {size !== 'small' && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            <AppText variant="captionStrong" color={isNarrow ? accentColor : 'textSecondary'}>
+              {mainDetail}
+            </AppText>
+            {size === 'medium' && otherDetails.map((detail) => ` · ${detail}`)}
           </AppText>
-        ))}
+        )}
+        {size === 'large' &&
+          otherDetails.map((detail, index) => (
+            <AppText key={index} variant="caption" color="textSecondary" numberOfLines={1}>
+              {detail}
+            </AppText>
+          ))}
       </View>
     </AppPressable>
   );
@@ -69,11 +87,11 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.surface,
       overflow: 'hidden',
     },
-    accent: { width: spacing.xs, backgroundColor: colors.primary },
-    warningAccent: { backgroundColor: colors.warning },
-    content: { flex: 1, padding: spacing.md },
-    narrowContent: { paddingHorizontal: spacing.sm },
-    shortContent: { paddingVertical: spacing.sm },
+    content: { flex: 1, paddingHorizontal: spacing.md },
+    narrowContent: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
+    small: { justifyContent: 'center' },
+    medium: { paddingVertical: spacing.sm },
+    large: { gap: 2, paddingVertical: spacing.md },
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     name: { flex: 1 },
   });

@@ -1,17 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import type { BookingLead } from '@/types/api';
+import type { Booking } from '@/types/api';
 import { openDialer, openMaps } from '@/utils/externalApps';
 
 interface BookingContactRowsProps {
-  lead: BookingLead;
-  /** Omitted when the lead is not visible to the current member. */
-  onOpenLead?: () => void;
+  booking: Booking;
+  /** False when the lead is not visible to the current member. */
+  canOpenLead: boolean;
 }
 
-export function BookingContactRows({ lead, onOpenLead }: BookingContactRowsProps) {
-  const { phone, address } = lead;
-  if (!phone && !address && !onOpenLead) return null;
+export function BookingContactRows({ booking, canOpenLead }: BookingContactRowsProps) {
+  const navigation = useNavigation();
+  const { leadId } = booking;
+  const { phone, address, hasEmail } = booking.lead;
+  if (!phone && !address && !canOpenLead) return null;
 
   return (
     <RowGroup>
@@ -31,12 +35,20 @@ export function BookingContactRows({ lead, onOpenLead }: BookingContactRowsProps
           onPress={() => openMaps(address)}
         />
       )}
-      {onOpenLead && (
+      {canOpenLead && hasEmail && (
+        <ListRow
+          icon="chatbubble-outline"
+          title="Message"
+          subtitle="Your conversation by email"
+          onPress={() => navigation.navigate('Conversation', { leadId }, { pop: true })}
+        />
+      )}
+      {canOpenLead && (
         <ListRow
           icon="document-text-outline"
           title="Open lead"
-          subtitle="Request and messages"
-          onPress={onOpenLead}
+          subtitle="Request, stage and reminder"
+          onPress={() => navigation.navigate('LeadDetail', { leadId }, { pop: true })}
         />
       )}
     </RowGroup>

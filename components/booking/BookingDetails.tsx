@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { isAfter } from 'date-fns';
 
 import { BookingActions } from '@/components/booking/BookingActions';
@@ -37,8 +37,9 @@ export function BookingDetails({ booking, onRefresh }: BookingDetailsProps) {
   const canEditLead = canOpenLead && !member.isReadOnly;
   const canEditBooking = isOwnBooking || canEditLead;
 
-  function openLead() {
-    navigation.navigate('LeadDetail', { leadId }, { pop: true });
+  // Replacing this screen keeps the new booking from returning to the dismissed one.
+  function bookAgain() {
+    navigation.dispatch(StackActions.replace('BookAppointment', { leadId }));
   }
 
   return (
@@ -52,7 +53,7 @@ export function BookingDetails({ booking, onRefresh }: BookingDetailsProps) {
         <TimeZoneNote />
         {hasEnded && !isDismissed && canEditLead && <PastBookingActions leadId={leadId} />}
         <SectionHeading title="Details" />
-        <BookingContactRows lead={lead} onOpenLead={canOpenLead ? openLead : undefined} />
+        <BookingContactRows booking={booking} canOpenLead={canOpenLead} />
         <BookingMemberRow booking={booking} />
         <NotesSection
           notes={booking.notes}
@@ -64,16 +65,13 @@ export function BookingDetails({ booking, onRefresh }: BookingDetailsProps) {
       {canEditBooking && (
         <BookingActions
           booking={booking}
+          hasEnded={hasEnded}
           canReschedule={(isOwner || isOwnBooking) && !member.isReadOnly}
         />
       )}
       {isDismissed && canEditLead && (
         <ScreenFooter>
-          <Button
-            label="Book again"
-            icon="calendar-outline"
-            onPress={() => navigation.navigate('BookAppointment', { leadId })}
-          />
+          <Button label="Book again" icon="calendar-outline" onPress={bookAgain} />
         </ScreenFooter>
       )}
     </>

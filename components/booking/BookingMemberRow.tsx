@@ -12,14 +12,16 @@ import { hasErrorCode } from '@/services/api/apiError';
 import type { Booking } from '@/types/api';
 import { showErrorToast } from '@/utils/feedback';
 
-/** Names who does the booking. The owner can give it to someone else, on any plan. */
+/** Shows the member of `booking`. The owner can reassign it on any plan. */
 export function BookingMemberRow({ booking }: { booking: Booking }) {
   const { isOwner } = useMembership();
   const memberOptions = useMemberOptions();
   const { label, needsMember } = useBookingMember(booking);
   const rescheduling = useRescheduleBooking(booking.id);
   const [isChoosing, setIsChoosing] = useState(false);
-  const [refusal, setRefusal] = useState<{ memberId: string; message: string } | null>(null);
+  const [hoursConflict, setHoursConflict] = useState<{ memberId: string; message: string } | null>(
+    null,
+  );
   const canChange = isOwner && booking.status === 'scheduled';
 
   function changeMember(memberId: string) {
@@ -28,7 +30,7 @@ export function BookingMemberRow({ booking }: { booking: Booking }) {
 
   function handleError(error: Error, memberId: string) {
     const { message } = error;
-    if (hasErrorCode(error, 'outside_hours')) setRefusal({ memberId, message });
+    if (hasErrorCode(error, 'outside_hours')) setHoursConflict({ memberId, message });
     else if (hasErrorCode(error, 'slot_taken'))
       showErrorToast('That clashes with another booking.');
     else showErrorToast(message);
@@ -55,15 +57,15 @@ export function BookingMemberRow({ booking }: { booking: Booking }) {
           onClose={() => setIsChoosing(false)}
         />
       )}
-      {refusal && (
+      {hoursConflict && (
         <ConfirmSheet
           title="Change the team member anyway?"
-          message={refusal.message}
+          message={hoursConflict.message}
           confirmLabel="Change anyway"
           onConfirm={() =>
-            rescheduling.mutateAsync({ memberId: refusal.memberId, allowOutsideHours: true })
+            rescheduling.mutateAsync({ memberId: hoursConflict.memberId, allowOutsideHours: true })
           }
-          onClose={() => setRefusal(null)}
+          onClose={() => setHoursConflict(null)}
         />
       )}
     </>

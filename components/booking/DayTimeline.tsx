@@ -1,7 +1,7 @@
 import { differenceInMinutes } from 'date-fns';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
-import { BookingCard } from '@/components/booking/BookingCard';
+import { BookingCard, type BookingCardSize } from '@/components/booking/BookingCard';
 import { AppText } from '@/components/ui/AppText';
 import { COMPACT_FONT_SCALE, radius, spacing, type Theme } from '@/constants/theme';
 import { useTimeZone } from '@/context/MembershipContext';
@@ -11,8 +11,8 @@ import type { Booking } from '@/types/api';
 import { formatClockTime } from '@/utils/dateFormats';
 import { computeTimelineLayout, type TimelineEntry } from '@/utils/timelineLayout';
 
-const MIN_CARD_HEIGHT = 62;
-const MIN_CARD_WIDTH = 96;
+const CARD_HEIGHTS: Record<BookingCardSize, number> = { small: 32, medium: 64, large: 116 };
+const MIN_CARD_WIDTH = 76;
 const HOUR_LABEL_WIDTH = 46;
 const NOW_DOT_DIAMETER = 8;
 
@@ -24,7 +24,7 @@ interface DayTimelineProps {
 export function DayTimeline({ date, bookings }: DayTimelineProps) {
   const styles = useStyles(createStyles);
   const timeZone = useTimeZone();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.max(useWindowDimensions().fontScale, 1);
   const { dayStart, startMinute, endMinute, hourMarks, entries } = computeTimelineLayout(
     bookings,
     date,
@@ -32,9 +32,10 @@ export function DayTimeline({ date, bookings }: DayTimelineProps) {
   );
   const nowMinute = differenceInMinutes(useCurrentTime(), dayStart);
 
-  // The scale grows until the shortest booking, or one hour, has room for its text.
-  const shortestMinutes = Math.min(60, ...entries.map(getEntryMinutes));
-  const minuteHeight = (MIN_CARD_HEIGHT * Math.max(fontScale, 1)) / shortestMinutes;
+  // An hour is as tall as a medium card, or twice that on a day with a shorter booking.
+  const hasShortEntry = entries.some((entry) => getEntryMinutes(entry) < 60);
+  const hourHeight = CARD_HEIGHTS.medium * (hasShortEntry ? 2 : 1);
+  const minuteHeight = (hourHeight * fontScale) / 60;
   const minWidth = MIN_CARD_WIDTH * Math.max(...entries.map(({ columnCount }) => columnCount));
 
   function getOffset(minute: number) {
@@ -89,7 +90,7 @@ export function DayTimeline({ date, bookings }: DayTimelineProps) {
             <BookingCard
               booking={entry.booking}
               isNarrow={entry.columnCount > 1}
-              isShort={getEntryMinutes(entry) < 2 * shortestMinutes}
+              size={selectCardSize((getEntryMinutes(entry) * hourHeight) / 60)}
               style={styles.card}
             />
           </View>
@@ -97,6 +98,11 @@ export function DayTimeline({ date, bookings }: DayTimelineProps) {
       </ScrollView>
     </View>
   );
+}
+
+function selectCardSize(height: number): BookingCardSize {
+  if (height >= CARD_HEIGHTS.large) return 'large';
+  return height >= CARD_HEIGHTS.medium ? 'medium' : 'small';
 }
 
 function getEntryMinutes(entry: TimelineEntry): number {

@@ -17,7 +17,7 @@ export function EmailCustomerRow({ customer, ...switchProps }: EmailCustomerRowP
         icon="chatbox-ellipses-outline"
         tone="warning"
         title={`${firstName} has no email address`}
-        subtitle="You can send a text afterwards."
+        subtitle="You can send a text afterward."
       />
     );
   }

@@ -32,7 +32,7 @@ export function OtherTimeButton({ date, isSelected, onConfirm }: OtherTimeButton
   return (
     <>
       <Button
-        variant="secondary"
+        variant={isSelected ? 'secondary' : 'text'}
         icon={isSelected ? 'checkmark-circle' : 'time-outline'}
         label={isSelected ? `Other time: ${formatLocalTime(localTime)}` : 'Other time'}
         onPress={() => setStep('picking')}

@@ -7,6 +7,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useArchiveLead, useUnarchiveLead } from '@/hooks/useLeadMutations';
 import { useLead } from '@/hooks/useLeadQueries';
 import { useChangeStage } from '@/hooks/useSendQueue';
+import { useUpcomingLeadBookings } from '@/hooks/useUpcomingLeadBookings';
 import { playSuccessHaptic, showSuccessToast } from '@/utils/feedback';
 
 const CHECKMARK = <Icon name="checkmark-circle" size={24} color="success" />;
@@ -14,6 +15,7 @@ const CHECKMARK = <Icon name="checkmark-circle" size={24} color="success" />;
 export function PastBookingActions({ leadId }: { leadId: string }) {
   const navigation = useNavigation();
   const lead = useLead(leadId).data;
+  const hasUpcomingBooking = useUpcomingLeadBookings(leadId).length > 0;
   const archiving = useArchiveLead();
   const unarchiving = useUnarchiveLead();
   const changeStage = useChangeStage();
@@ -38,7 +40,12 @@ export function PastBookingActions({ leadId }: { leadId: string }) {
           <ListRow
             icon="checkmark-done-outline"
             title="Done"
-            subtitle="The job is finished. Archive the lead."
+            subtitle={
+              hasUpcomingBooking
+                ? 'Archive the lead. Its upcoming bookings stay.'
+                : 'The job is finished. Archive the lead.'
+            }
+            hasChevron={false}
             onPress={() => archiving.mutate({ leadId, reason: 'done' }, { onSuccess: offerUndo })}
           />
         )}
@@ -50,6 +57,7 @@ export function PastBookingActions({ leadId }: { leadId: string }) {
             icon="alarm-outline"
             title="Follow up"
             subtitle="Get a reminder to check back."
+            hasChevron={false}
             onPress={() => changeStage(lead, 'followup')}
           />
         )}

@@ -22,7 +22,7 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
   const navigation = useNavigation();
   const { member, business } = useMembership();
   const today = useToday();
-  const runOnPro = useProGate('reschedule');
+  const requirePro = useProGate('reschedule');
   const rescheduling = useRescheduleBooking(booking.id);
   const [shouldEmailCustomer, setShouldEmailCustomer] = useState(true);
   const bookedDate = getLocalDate(booking.start, business.timezone);
@@ -35,15 +35,15 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
     booking.id,
   );
 
-  function submitMove(time: SelectedTime) {
+  function submitReschedule(time: SelectedTime) {
     const { memberId, durationMinutes } = selection;
     rescheduling.mutate(
       { ...time, memberId, durationMinutes, shouldEmailCustomer },
-      { onSuccess: finishMove, onError: playErrorHaptic },
+      { onSuccess: handleRescheduled, onError: playErrorHaptic },
     );
   }
 
-  function finishMove(movedBooking: Booking) {
+  function handleRescheduled(movedBooking: Booking) {
     playSuccessHaptic();
     showSuccessToast(`Moved to ${formatBookingStart(movedBooking, business.timezone)}`);
     if (!needsManualNotice(movedBooking)) navigation.goBack();
@@ -64,7 +64,7 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
         mutation={rescheduling}
         actionLabel="Move to"
         caption={describeCustomerNotice(booking.lead, shouldEmailCustomer)}
-        onSubmit={(time) => runOnPro(() => submitMove(time))}
+        onSubmit={(time) => requirePro(() => submitReschedule(time))}
       >
         <RowGroup>
           <EmailCustomerRow

@@ -15,7 +15,7 @@ export interface SlotPickerFooterProps {
   mutation: Pick<UseMutationResult, 'error' | 'isIdle' | 'isPending' | 'reset'>;
   /** Precedes the time in the button's label, as in "Book 10:00 AM". */
   actionLabel: string;
-  /** Says what else submitting does, such as emailing the customer. */
+  /** Describes the side effects of submitting, such as emailing the customer. */
   caption: string;
   onSubmit: (time: SelectedTime) => void;
 }

@@ -1,9 +1,9 @@
 import { Controller, useWatch, type Control } from 'react-hook-form';
 
 import { ChoiceField } from '@/components/ui/ChoiceField';
+import { FormSwitchRow } from '@/components/ui/FormSwitchRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { FIELD_TYPES } from '@/constants/fieldTypes';
 import type { QuoteFormRequest } from '@/types/api';
@@ -60,30 +60,18 @@ export function FieldInputs({ control, index }: FieldInputsProps) {
         />
       )}
       <RowGroup>
-        <Controller
+        <FormSwitchRow
           control={control}
           name={`fields.${index}.required`}
-          render={({ field }) => (
-            <SwitchRow
-              title="Required"
-              subtitle="Customers must answer it"
-              value={Boolean(field.value)}
-              onChange={field.onChange}
-            />
-          )}
+          title="Required"
+          subtitle="Customers must answer it"
         />
         {type === 'text' && !isAddressTaken && (
-          <Controller
+          <FormSwitchRow
             control={control}
             name={`fields.${index}.isAddress`}
-            render={({ field }) => (
-              <SwitchRow
-                title="Job address"
-                subtitle="Shows on bookings and opens in Maps"
-                value={Boolean(field.value)}
-                onChange={field.onChange}
-              />
-            )}
+            title="Job address"
+            subtitle="Shows on bookings and opens in Maps"
           />
         )}
       </RowGroup>

@@ -99,5 +99,5 @@ export function TimeOffSheet({ memberId, onClose }: TimeOffSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: spacing.sm },
+  fields: { flexDirection: 'row', gap: spacing.md },
 });

@@ -8,13 +8,13 @@ import { formatLocalDate } from '@/utils/dateFormats';
 
 const MAX_BAR_HEIGHT = 64;
 const EMPTY_BAR_HEIGHT = 2;
-const MAX_LABELLED_DAY_COUNT = 7;
+const MAX_LABELED_DAY_COUNT = 7;
 
 export function DailyRequestsChart({ days }: { days: DayInsight[] }) {
   const styles = useStyles(createStyles);
   const maxLeadCount = Math.max(...days.map((day) => day.leadCount));
   const heightPerLead = MAX_BAR_HEIGHT / Math.max(maxLeadCount, 1);
-  const hasLabels = days.length <= MAX_LABELLED_DAY_COUNT;
+  const hasLabels = days.length <= MAX_LABELED_DAY_COUNT;
 
   return (
     <View

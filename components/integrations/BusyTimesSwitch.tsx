@@ -17,7 +17,7 @@ export function BusyTimesSwitch({ value, isDisabled }: BusyTimesSwitchProps) {
       <Divider />
       <SwitchRow
         title="Block busy times"
-        subtitle="Hide slots when your calendar has something else on."
+        subtitle="Hide slots when your calendar shows you as busy."
         value={update.isPending ? update.variables.shouldBlockBusyTimes : value}
         isDisabled={isDisabled || update.isPending}
         onChange={(shouldBlockBusyTimes) => update.mutate({ shouldBlockBusyTimes })}

@@ -36,7 +36,7 @@ export function GoogleCalendarCard({
     <IntegrationCard
       title="Google Calendar"
       description="Your bookings show up in your own calendar, and follow every move and cancellation."
-      icon="calendar-outline"
+      icon="logo-google"
       badge={STATUS_BADGES[status]}
     >
       {!isConfigured && (
@@ -58,7 +58,7 @@ export function GoogleCalendarCard({
       {canConnect && (
         <Button
           label={status === 'reconnect_required' ? 'Reconnect' : 'Connect Google Calendar'}
-          icon="logo-google"
+
           isLoading={isConnecting}
           onPress={onConnect}
         />

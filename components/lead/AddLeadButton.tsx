@@ -12,13 +12,13 @@ import { useProGate } from '@/hooks/useProGate';
 export function AddLeadButton() {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const runWithPro = useProGate('manualLeads');
+  const requirePro = useProGate('manualLeads');
   const bottom = useContentBottomInset() + spacing.lg;
 
   return (
     <AppPressable
       aria-label="Add lead"
-      onPress={() => runWithPro(() => navigation.navigate('AddLead'))}
+      onPress={() => requirePro(() => navigation.navigate('AddLead'))}
       style={[styles.button, { bottom }]}
     >
       <Icon name="add" color="onPrimary" />

@@ -1,4 +1,3 @@
-import { isAfter } from 'date-fns';
 import { useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,8 +6,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ARCHIVE_REASON_APPEARANCE, ARCHIVE_REASONS } from '@/constants/archiveReasons';
-import { useLeadBookings } from '@/hooks/useBookings';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useUpcomingLeadBookings } from '@/hooks/useUpcomingLeadBookings';
 import type { ArchiveLeadRequest, ArchiveReason, Lead } from '@/types/api';
 import { formatCount } from '@/utils/text';
 
@@ -19,9 +17,7 @@ interface ArchiveLeadSheetProps {
 }
 
 export function ArchiveLeadSheet({ lead, onArchive, onClose }: ArchiveLeadSheetProps) {
-  const now = useCurrentTime();
-  const bookings = useLeadBookings(lead.id).data ?? [];
-  const upcomingCount = bookings.filter(({ start }) => isAfter(start, now)).length;
+  const upcomingCount = useUpcomingLeadBookings(lead.id).length;
   const [dismissUpcomingBookings, setDismissUpcomingBookings] = useState(false);
 
   function selectReason(reason: ArchiveReason) {

@@ -26,7 +26,7 @@ export function DeletedLeadRow({ lead }: { lead: Lead }) {
           <Button
             variant="text"
             label="Restore"
-            isLoading={restoration.isPending}
+            isLoading={restoration.isPending && restoration.variables === lead.id}
             onPress={() => restoration.mutate(lead.id)}
           />
         }

@@ -8,7 +8,7 @@ interface FilteredLeadListProps {
   emptyState: EmptyStateProps;
 }
 
-/** Lists leads from any stage, each labelled with its stage or archive reason. */
+/** Lists leads from any stage, each labeled with its stage or archive reason. */
 export function FilteredLeadList({ filters, emptyState }: FilteredLeadListProps) {
   const leadsQuery = useLeads(filters);
   return (

@@ -47,7 +47,7 @@ export function LeadBadges({ lead, now, nextBooking, isStatusShown }: LeadBadges
       {nextBooking && (
         <Badge
           tone="success"
-          icon="calendar-outline"
+
           label={formatDayAndTime(nextBooking.start, now, business.timezone)}
         />
       )}

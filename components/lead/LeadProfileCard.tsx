@@ -10,6 +10,9 @@ import { spacing } from '@/constants/theme';
 import type { Lead } from '@/types/api';
 import { getLeadStatus } from '@/utils/leadStatus';
 
+// A longer name is set in a smaller font.
+const MAX_SHORT_NAME_LENGTH = 32;
+
 interface LeadProfileCardProps {
   lead: Lead;
   /** undefined disables Remind. */
@@ -27,16 +30,26 @@ export function LeadProfileCard({ lead, onRemind }: LeadProfileCardProps) {
       <View style={styles.identity}>
         <Avatar name={lead.name} tone={getLeadStatus(lead).tone} size="large" />
         <View style={styles.contacts}>
-          <AppText variant="subtitle" role="heading" selectable>
+          <AppText
+            variant={lead.name.length > MAX_SHORT_NAME_LENGTH ? 'bodyStrong' : 'subtitle'}
+            role="heading"
+            selectable
+          >
             {lead.name}
           </AppText>
           {lead.email !== null && (
-            <AppText role="link" color="textMuted" selectable onPress={openConversation}>
+            <AppText
+              role="link"
+              variant="caption"
+              color="textMuted"
+              selectable
+              onPress={openConversation}
+            >
               {lead.email}
             </AppText>
           )}
           {hasPhone && (
-            <AppText role="link" color="textMuted" selectable onPress={callLead}>
+            <AppText role="link" variant="caption" color="textMuted" selectable onPress={callLead}>
               {lead.phone}
             </AppText>
           )}
@@ -60,6 +73,6 @@ export function LeadProfileCard({ lead, onRemind }: LeadProfileCardProps) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  contacts: { flex: 1 },
+  contacts: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', gap: spacing.sm },
 });

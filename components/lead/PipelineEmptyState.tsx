@@ -6,14 +6,11 @@ import { STAGE_APPEARANCE, STAGES } from '@/constants/stages';
 import { useMembership } from '@/context/MembershipContext';
 import type { LeadCounts, Stage } from '@/types/api';
 
-const OWNER_MESSAGE =
-  "Put your link where customers will see it. New requests land here the moment they're sent.";
-const STAFF_MESSAGE = "Leads land here the moment they're assigned to you.";
-
+const NO_LEADS_STATE = { icon: 'mail-open-outline', title: 'No leads yet' } as const;
 const STAGE_EMPTY_STATES: Record<Stage, EmptyStateProps> = {
   new: {
     icon: 'sparkles-outline',
-    title: "You're all caught up",
+    title: 'All caught up',
     message: "New requests land here the moment they're sent.",
   },
   contacted: {
@@ -43,13 +40,22 @@ export function PipelineEmptyState({ stage, counts, onSelectStage }: PipelineEmp
   const navigation = useNavigation();
   const { isOwner } = useMembership();
   const nonEmptyStage = STAGES.find((otherStage) => otherStage !== stage && counts?.[otherStage]);
+  const hasNoLeads = counts !== undefined && !nonEmptyStage;
 
-  if (counts && !nonEmptyStage) {
+  if (hasNoLeads && !isOwner) {
     return (
       <EmptyState
-        icon="mail-open-outline"
-        title="No leads yet"
-        message={isOwner ? OWNER_MESSAGE : STAFF_MESSAGE}
+        {...NO_LEADS_STATE}
+        message="Leads land here the moment they're assigned to you."
+      />
+    );
+  }
+
+  if (hasNoLeads) {
+    return (
+      <EmptyState
+        {...NO_LEADS_STATE}
+        message="Put your link where customers will see it, and their requests land here."
         action={{
           label: 'Share your form',
           icon: 'share-outline',

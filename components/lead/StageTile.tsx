@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { COMPACT_FONT_SCALE, radius, spacing, tones, type Theme } from '@/constants/theme';
 import { useStyles, useTheme } from '@/context/ThemeContext';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import type { Stage } from '@/types/api';
 
 // Below this window width, "Contacted" fits a tile only with less padding and a smaller font.
@@ -28,7 +29,8 @@ interface StageTileProps {
 export function StageTile({ stage, count, isSelected, onPress }: StageTileProps) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  const isCompact = useWindowDimensions().width < REGULAR_LAYOUT_MIN_WIDTH;
+  const isCompactHeight = useIsCompactHeight();
+  const isNarrow = useWindowDimensions().width < REGULAR_LAYOUT_MIN_WIDTH;
   const { label, icon, tone } = STAGE_APPEARANCE[stage];
   const iconColors = isSelected ? SELECTED_ICON_COLORS : tones[tone];
 
@@ -38,17 +40,19 @@ export function StageTile({ stage, count, isSelected, onPress }: StageTileProps)
       aria-label={count === undefined ? label : `${label}, ${count}`}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.tile, isCompact && styles.compactTile, isSelected && styles.selectedTile]}
+      style={[styles.tile, isNarrow && styles.narrowTile, isSelected && styles.selectedTile]}
     >
-      <View style={[styles.iconBox, { backgroundColor: colors[iconColors.background] }]}>
-        <Icon name={icon} size={16} color={iconColors.foreground} />
-      </View>
+      {!isCompactHeight && (
+        <View style={[styles.iconBox, { backgroundColor: colors[iconColors.background] }]}>
+          <Icon name={icon} size={16} color={iconColors.foreground} />
+        </View>
+      )}
       <AppText {...FIT_TO_WIDTH_PROPS} variant="title" color={isSelected ? 'onPrimary' : 'text'}>
         {count?.toLocaleString('en-US') ?? '–'}
       </AppText>
       <AppText
         {...FIT_TO_WIDTH_PROPS}
-        variant={isCompact ? 'tab' : 'badge'}
+        variant={isNarrow ? 'tab' : 'badge'}
         color={isSelected ? 'onPrimary' : 'textSecondary'}
       >
         {label}
@@ -68,7 +72,7 @@ const createStyles = ({ colors }: Theme) =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
-    compactTile: { paddingLeft: 0, alignItems: 'center' },
+    narrowTile: { paddingLeft: 0, alignItems: 'center' },
     selectedTile: { borderColor: colors.primary, backgroundColor: colors.primary },
     iconBox: {
       width: 28,

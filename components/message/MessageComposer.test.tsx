@@ -3,11 +3,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { advanceTime } from '@/test/clock';
 import { setDeviceConnected } from '@/test/device';
 import { buildLead } from '@/test/factories/leads';
-import { buildMessageTemplate } from '@/test/factories/messages';
+import { buildMessage, buildMessageTemplate } from '@/test/factories/messages';
 import { buildPage, getRequestBodies, mockApi } from '@/test/mockApi';
-import { renderConversation, sendMessage } from '@/test/renderConversation';
-
-const THREAD_URL = '/leads/lead-1/messages';
+import { pressButton } from '@/test/pressButton';
+import { renderConversation, sendMessage, THREAD_URL } from '@/test/renderConversation';
 
 async function sendRefusedMessage() {
   mockApi.onPost(THREAD_URL).reply(429, { code: 'too_many_requests', message: 'Try tomorrow.' });
@@ -23,7 +22,7 @@ async function typeDraftAndCloseApp() {
   screen.unmount();
 }
 
-test('sends the trimmed text and clears the composer', async () => {
+test('sends the trimmed text', async () => {
   const { user } = await renderConversation();
 
   await sendMessage(user, ' See you at 10. ');
@@ -31,7 +30,14 @@ test('sends the trimmed text and clears the composer', async () => {
   await waitFor(() =>
     expect(getRequestBodies('post', THREAD_URL)).toMatchObject([{ body: 'See you at 10.' }]),
   );
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('clears the draft after sending', async () => {
+  const { user } = await renderConversation();
+
+  await sendMessage(user, 'See you at 10.');
+
+  await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
 });
 
 test('queues one Pending message for a double tap while offline', async () => {
@@ -125,6 +131,34 @@ test('puts a scheduling link in the draft', async () => {
   await user.press(screen.getByRole('button', { name: 'Add link to message' }));
 
   expect(
-    await screen.findByDisplayValue('Pick a time that suits you here: https://example.com/s'),
+    await screen.findByDisplayValue('Pick a time that works for you: https://example.com/s'),
   ).toBeOnTheScreen();
+});
+
+test('omits a long first name from the placeholder', async () => {
+  await renderConversation({ lead: buildLead({ name: 'Maximiliana Raman' }) });
+
+  expect(screen.getByPlaceholderText('Write an email…')).toBeOnTheScreen();
+});
+
+describe('template chips', () => {
+  beforeEach(() => {
+    mockApi.onGet('/message-templates').reply(200, buildPage([buildMessageTemplate()]));
+  });
+
+  test('fill the draft of a first message', async () => {
+    await renderConversation();
+
+    await pressButton('Start with Prices');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hi Priya, it is $240.');
+  });
+
+  test('are hidden once the thread has a message', async () => {
+    await renderConversation({ messages: [buildMessage()] });
+
+    await advanceTime(100);
+
+    expect(screen.queryByRole('button', { name: 'Start with Prices' })).toBeNull();
+  });
 });

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MessageTemplateChips } from '@/components/message/MessageTemplateChips';
 import { MessageTemplatePicker } from '@/components/message/MessageTemplatePicker';
 import { AppTextInput } from '@/components/ui/AppTextInput';
 import { FieldError } from '@/components/ui/FieldError';
@@ -8,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { sizes, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/ThemeContext';
 import { useMessageDraft } from '@/hooks/useMessageDraft';
+import { useThread } from '@/hooks/useMessages';
 import { useMessageQueue } from '@/hooks/useSendQueue';
 import type { Lead } from '@/types/api';
 import { playErrorHaptic, playSuccessHaptic } from '@/utils/feedback';
@@ -15,12 +17,15 @@ import { formatCount, getFirstName } from '@/utils/text';
 
 // The server's limit. It is checked here too, because a queued message may be refused hours later.
 const MAX_BODY_LENGTH = 10_000;
+// A longer name would wrap the placeholder on a narrow screen.
+const MAX_PLACEHOLDER_NAME_LENGTH = 9;
 
 export function MessageComposer({ lead }: { lead: Lead }) {
   const styles = useStyles(createStyles);
   const { draft, saveDraft } = useMessageDraft(lead.id);
   const { queueMessage } = useMessageQueue(lead.id);
   const isQueueing = useRef(false);
+  const isFirstMessage = useIsThreadEmpty(lead.id);
   const body = draft.trim();
   const excessLength = body.length - MAX_BODY_LENGTH;
 
@@ -45,12 +50,15 @@ export function MessageComposer({ lead }: { lead: Lead }) {
       {excessLength > 0 && (
         <FieldError message={`Shorten this by ${formatCount(excessLength, 'character')}.`} />
       )}
+      {isFirstMessage && draft === '' && (
+        <MessageTemplateChips customerName={lead.name} onPick={saveDraft} />
+      )}
       <View style={styles.row}>
         <MessageTemplatePicker lead={lead} onPick={appendToDraft} />
         <AppTextInput
           multiline
           aria-label="Message"
-          placeholder={`Email ${getFirstName(lead.name)}…`}
+          placeholder={formatPlaceholder(getFirstName(lead.name))}
           value={draft}
           onChangeText={saveDraft}
           style={styles.input}
@@ -65,6 +73,15 @@ export function MessageComposer({ lead }: { lead: Lead }) {
       </View>
     </>
   );
+}
+
+function useIsThreadEmpty(leadId: string): boolean {
+  const { query, messages } = useThread(leadId);
+  return query.data !== undefined && messages.length === 0;
+}
+
+function formatPlaceholder(firstName: string): string {
+  return firstName.length > MAX_PLACEHOLDER_NAME_LENGTH ? 'Write an email…' : `Email ${firstName}…`;
 }
 
 const createStyles = ({ colors }: Theme) =>

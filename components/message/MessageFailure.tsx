@@ -11,7 +11,7 @@ import { useRetryMessage } from '@/hooks/useMessages';
 import { useMessageQueue } from '@/hooks/useSendQueue';
 import type { ThreadMessage } from '@/utils/thread';
 
-/** Why `message` failed, and what the user can do about it. */
+/** Shows the failure reason of `message`, with its recovery actions. */
 export function MessageFailure({ message }: { message: ThreadMessage }) {
   const { id, leadId, failureReason, isQueued } = message;
   const navigation = useNavigation();

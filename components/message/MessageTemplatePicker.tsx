@@ -14,7 +14,7 @@ interface MessageTemplatePickerProps {
   onPick: (text: string) => void;
 }
 
-/** The lightning button, which offers the message templates and a scheduling link. */
+/** A button that offers the message templates and a scheduling link. */
 export function MessageTemplatePicker({ lead, onPick }: MessageTemplatePickerProps) {
   const navigation = useNavigation();
   const templates = useMessageTemplates().data ?? [];
@@ -56,7 +56,7 @@ export function MessageTemplatePicker({ lead, onPick }: MessageTemplatePickerPro
       {openSheet === 'schedulingLink' && (
         <SchedulingLinkSheet
           lead={lead}
-          onLinkCreated={(url) => onPick(`Pick a time that suits you here: ${url}`)}
+          onLinkCreated={(url) => onPick(`Pick a time that works for you: ${url}`)}
           onClose={closeSheet}
         />
       )}

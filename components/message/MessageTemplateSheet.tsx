@@ -27,7 +27,7 @@ export function MessageTemplateSheet({ template, onClose }: MessageTemplateSheet
     <FormSheet
       title={template ? 'Edit saved reply' : 'New saved reply'}
       control={form.control}
-      submitLabel="Save"
+      submitLabel="Save reply"
       onSubmit={submitForm}
       onClose={onClose}
     >

@@ -11,7 +11,7 @@ import { formatAnswerValue } from '@/utils/answers';
 import { formatClockTime } from '@/utils/dateFormats';
 import { joinDetails } from '@/utils/text';
 
-/** What the customer asked for, shown as the start of the conversation. */
+/** Shows the answers or notes of `lead` as the first item of its conversation. */
 export function RequestCard({ lead }: { lead: Lead }) {
   const styles = useStyles(createStyles);
   const time = formatClockTime(lead.createdAt, useTimeZone());

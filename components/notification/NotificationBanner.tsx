@@ -12,10 +12,16 @@ const CONTENT_BY_PERMISSION = {
   },
 } as const;
 
+interface NotificationBannerProps {
+  /** Hides the banner while the permission is undetermined. A denial is always shown. */
+  isPromptDeferred: boolean;
+}
+
 /** Explains the permission before the system's prompt, which iOS shows only once. */
-export function NotificationBanner() {
+export function NotificationBanner({ isPromptDeferred }: NotificationBannerProps) {
   const { permission, requestPermission } = useNotificationPermission();
   if (permission === undefined || permission === 'granted') return null;
+  if (permission === 'undetermined' && isPromptDeferred) return null;
 
   return (
     <Banner

@@ -5,13 +5,12 @@ import { advanceTime } from '@/test/clock';
 import { buildQueuedMessage } from '@/test/factories/sendQueue';
 import { getRequestBodies, mockApi } from '@/test/mockApi';
 import { renderApp } from '@/test/renderApp';
-
-const MESSAGES_URL = '/leads/lead-1/messages';
+import { THREAD_URL } from '@/test/renderConversation';
 
 async function openMessageToDeletedLead() {
   await appendEntry('user-1', buildQueuedMessage());
   mockApi
-    .onPost(MESSAGES_URL)
+    .onPost(THREAD_URL)
     .reply(404, { code: 'not_found', message: 'This lead is no longer available.' });
   const { user } = await renderApp();
   await user.press(await screen.findByRole('button', { name: "1 message couldn't be sent" }));
@@ -33,7 +32,7 @@ test('sends the message again on Retry', async () => {
   await user.press(screen.getByRole('button', { name: 'Retry' }));
   await advanceTime(100);
 
-  expect(getRequestBodies('post', MESSAGES_URL)).toHaveLength(2);
+  expect(getRequestBodies('post', THREAD_URL)).toHaveLength(2);
 });
 
 test('disappears after Delete', async () => {

@@ -62,6 +62,13 @@ export function ReminderSheet({ lead, onClose }: ReminderSheetProps) {
   return (
     <>
       <Sheet title={`Follow up with ${getFirstName(lead.name)}`} onClose={onClose} footer={footer}>
+        {openReminder && (
+          <Banner
+            tone="primary"
+            icon="alarm-outline"
+            message={`Currently: ${formatDayAndTime(openReminder.dueAt, now, timeZone)}`}
+          />
+        )}
         {update.error && (
           <Banner tone="danger" icon="alert-circle" message={update.error.message} />
         )}

@@ -5,7 +5,7 @@ import { buildOwner, buildStaff } from '@/test/factories/account';
 import { getRequestBodies, mockApi } from '@/test/mockApi';
 import { renderConversation } from '@/test/renderConversation';
 
-const LINKS_PATH = '/leads/lead-1/scheduling-links';
+const LINKS_URL = '/leads/lead-1/scheduling-links';
 
 async function openSheet(members = [buildOwner()]) {
   const { user } = await renderConversation({ members });
@@ -15,7 +15,7 @@ async function openSheet(members = [buildOwner()]) {
 }
 
 beforeEach(() => {
-  mockApi.onPost(LINKS_PATH).reply(201, { url: 'https://book.example.com/schedule?token=abc' });
+  mockApi.onPost(LINKS_URL).reply(201, { url: 'https://book.example.com/schedule?token=abc' });
 });
 
 test('defaults to the assignee and the slot length', async () => {
@@ -23,7 +23,7 @@ test('defaults to the assignee and the slot length', async () => {
 
   await user.press(submitButton);
 
-  expect(getRequestBodies('post', LINKS_PATH)).toEqual([
+  expect(getRequestBodies('post', LINKS_URL)).toEqual([
     { memberId: 'owner-1', durationMinutes: 60 },
   ]);
 });
@@ -35,13 +35,13 @@ test('sends the chosen member and duration', async () => {
   await chooseOption(user, 'Length', '3 hours');
   await user.press(submitButton);
 
-  expect(getRequestBodies('post', LINKS_PATH)).toEqual([
+  expect(getRequestBodies('post', LINKS_URL)).toEqual([
     { memberId: 'staff-1', durationMinutes: 180 },
   ]);
 });
 
 test('stays open with an error when the request fails', async () => {
-  mockApi.onPost(LINKS_PATH).networkError();
+  mockApi.onPost(LINKS_URL).networkError();
   const { user, submitButton } = await openSheet();
 
   await user.press(submitButton);

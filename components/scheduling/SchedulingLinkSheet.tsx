@@ -55,7 +55,7 @@ export function SchedulingLinkSheet({ lead, onLinkCreated, onClose }: Scheduling
         control={form.control}
         name="durationMinutes"
         label="Length"
-        icon="time-outline"
+        icon="hourglass-outline"
         options={buildDurationOptions(slotMinutes)}
       />
     </Sheet>

@@ -26,7 +26,7 @@ export function SelfBookingFields({ control }: { control: Control<BookingSetting
           control={control}
           name="isSelfBookingEnabled"
           title="Let customers pick a time"
-          subtitle="They see your free slots right after sending a request."
+          subtitle="They see your free times right after sending a request."
         />
       </RowGroup>
       {isEnabled && (
@@ -44,7 +44,7 @@ export function SelfBookingFields({ control }: { control: Control<BookingSetting
             control={control}
             name="selfBookingDurationMinutes"
             label="How long it takes"
-            icon="time-outline"
+            icon="hourglass-outline"
             options={buildDurationOptions(durationMinutes)}
           />
         </>
@@ -62,7 +62,7 @@ export function SelfBookingFields({ control }: { control: Control<BookingSetting
         name="bookingWindowDays"
         label="How far ahead"
         icon="calendar-outline"
-        hint="Both limits also apply to the “pick a time” links you send."
+        hint='Both limits also apply to the "pick a time" links you send.'
         options={WINDOW_OPTIONS}
       />
       {noticeHours >= windowDays * 24 && (

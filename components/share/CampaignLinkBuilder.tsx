@@ -11,7 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
 import { buildCampaignUrl, formatCampaignSlug } from '@/utils/campaignLinks';
 
-// Keeps the QR code coarse enough to scan from a flyer.
+// Limits the QR code's density, so that a printed copy stays scannable.
 const MAX_NAME_LENGTH = 40;
 const SOURCE_OPTIONS = [
   { value: 'google', label: 'Google' },

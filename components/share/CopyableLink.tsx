@@ -18,7 +18,7 @@ export function CopyableLink({ label, url }: CopyableLinkProps) {
         <AppText variant="label" color="textMuted">
           {label}
         </AppText>
-        <AppText variant="captionStrong" selectable>
+        <AppText variant="captionStrong" selectable numberOfLines={2}>
           {url.replace(/^https?:\/\//, '')}
         </AppText>
       </View>

@@ -5,6 +5,7 @@ import { QrCodeCard } from '@/components/share/QrCodeCard';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useShareQrCode } from '@/hooks/useQuoteForm';
 
 interface ShareableLinkProps extends CopyableLinkProps {
@@ -14,10 +15,11 @@ interface ShareableLinkProps extends CopyableLinkProps {
 /** A link with its QR code, and the buttons that copy, share and save them. */
 export function ShareableLink({ label, url, qrCodeFilename }: ShareableLinkProps) {
   const { sharing } = useServices();
+  const isCompactHeight = useIsCompactHeight();
   const shareQrCode = useShareQrCode(url, qrCodeFilename);
   return (
     <>
-      <QrCodeCard url={url} />
+      {!isCompactHeight && <QrCodeCard url={url} />}
       <CopyableLink label={label} url={url} />
       <View style={styles.actions}>
         <Button
@@ -35,11 +37,12 @@ export function ShareableLink({ label, url, qrCodeFilename }: ShareableLinkProps
           style={styles.action}
         />
       </View>
+      {isCompactHeight && <QrCodeCard url={url} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  action: { flexGrow: 1, flexBasis: 150 },
+  action: { flexGrow: 1, flexBasis: 130, paddingHorizontal: spacing.sm },
 });

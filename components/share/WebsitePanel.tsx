@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmbedIllustration } from '@/components/share/EmbedIllustration';
 import { AppText } from '@/components/ui/AppText';
@@ -7,15 +7,21 @@ import { Card } from '@/components/ui/Card';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { copyText } from '@/utils/clipboard';
 
 export function WebsitePanel({ embedSnippet }: { embedSnippet: string }) {
   const { sharing } = useServices();
+  const isCompactHeight = useIsCompactHeight();
   return (
     <>
       <HeroCard style={styles.hero}>
-        <EmbedIllustration />
-        <AppText variant="displaySmall" color="onHero" align="center" style={styles.title}>
+        {!isCompactHeight && (
+          <View style={styles.illustration}>
+            <EmbedIllustration />
+          </View>
+        )}
+        <AppText variant="displaySmall" color="onHero" align="center">
           On your website
         </AppText>
         <AppText variant="caption" color="onHeroMuted" align="center">
@@ -26,7 +32,7 @@ export function WebsitePanel({ embedSnippet }: { embedSnippet: string }) {
         <AppText variant="label" color="textMuted">
           Embed code
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={isCompactHeight ? 2 : 3}>
           {embedSnippet}
         </AppText>
       </Card>
@@ -47,6 +53,6 @@ export function WebsitePanel({ embedSnippet }: { embedSnippet: string }) {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl },
-  title: { marginTop: spacing.md },
+  illustration: { marginBottom: spacing.md },
   snippet: { gap: spacing.xs },
 });

@@ -22,7 +22,7 @@ export function MemberNameSheet({ member, onClose }: MemberNameSheetProps) {
     <FormSheet
       title="Change name"
       control={form.control}
-      submitLabel="Save"
+      submitLabel="Save name"
       onSubmit={submitForm}
       onClose={onClose}
     >

@@ -18,8 +18,8 @@ export function RenewalTerms({ offer }: { offer: ProOffer }) {
         automatically unless you cancel at least 24 hours before the next charge.
       </AppText>
       <View style={styles.links}>
-        {offer.termsUrl && <LegalLink label="Terms of use" url={offer.termsUrl} />}
-        {offer.privacyPolicyUrl && (
+        {offer.termsUrl !== null && <LegalLink label="Terms of use" url={offer.termsUrl} />}
+        {offer.privacyPolicyUrl !== null && (
           <LegalLink label="Privacy policy" url={offer.privacyPolicyUrl} />
         )}
       </View>

@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { radius, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/ThemeContext';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import type { IconName } from '@/types/icon';
 
 export interface EmptyStateProps {
@@ -16,13 +17,16 @@ export interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompactHeight();
   return (
-    <View style={styles.container}>
-      <View style={styles.outerCircle}>
-        <View style={styles.innerCircle}>
-          <Icon name={icon} size={38} color="primary" />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      {!isCompact && (
+        <View style={styles.outerCircle}>
+          <View style={styles.innerCircle}>
+            <Icon name={icon} size={38} color="primary" />
+          </View>
         </View>
-      </View>
+      )}
       <AppText variant="subtitle" role="heading" align="center">
         {title}
       </AppText>
@@ -37,6 +41,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     container: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
+    compactContainer: { padding: spacing.sm },
     outerCircle: {
       marginBottom: spacing.md,
       padding: spacing.md,

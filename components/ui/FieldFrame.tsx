@@ -43,7 +43,7 @@ export function FieldFrame({ label, icon, hint, error, isFocused, children }: Fi
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    field: { gap: 6, marginBottom: spacing.xs },
+    field: { gap: 6, marginTop: spacing.xs, marginBottom: 2 },
     box: {
       minHeight: sizes.control,
       flexDirection: 'row',

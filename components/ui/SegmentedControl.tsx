@@ -7,6 +7,9 @@ import { useStyles } from '@/context/ThemeContext';
 import type { SingleChoiceProps } from '@/types/choice';
 import { playSelectionHaptic } from '@/utils/feedback';
 
+// With more options, each segment is as wide as its label needs, so that all of them fit.
+const MAX_EQUAL_WIDTH_COUNT = 3;
+
 interface SegmentedControlProps<Value> extends SingleChoiceProps<Value> {
   isDisabled?: boolean;
 }
@@ -19,6 +22,7 @@ export function SegmentedControl<Value extends string | number>({
   isDisabled,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles(createStyles);
+  const flexBasis = options.length <= MAX_EQUAL_WIDTH_COUNT ? 0 : 'auto';
 
   function selectValue(nextValue: Value) {
     if (nextValue === value) return;
@@ -38,7 +42,7 @@ export function SegmentedControl<Value extends string | number>({
             disabled={isDisabled && !isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => selectValue(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, { flexBasis }, isSelected && styles.selectedSegment]}
           >
             <AppText
               variant="captionStrong"
