@@ -18,7 +18,3 @@
   gap: 8px;
   padding-left: 20px;
 }
-
-.button.destructive {
-  background: var(--danger);
-}

@@ -85,6 +85,10 @@ a {
 }
 
 h1 {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
+  overflow: hidden;
   margin: 4px 0;
   color: var(--on-hero);
   font:
@@ -120,12 +124,33 @@ h1 {
   color: var(--on-primary);
   font: inherit;
   font-weight: 700;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }
 
 .button:hover {
   filter: brightness(1.1);
+}
+
+.button:active {
+  filter: brightness(0.9);
+}
+
+.button.danger {
+  background: var(--danger);
+}
+
+.notice {
+  padding: 12px 14px;
+  border-radius: 10px;
+  background: var(--warning-tint);
+  color: var(--warning);
+  font-size: 0.875rem;
+}
+
+.notice strong {
+  display: block;
 }
 
 .muted {

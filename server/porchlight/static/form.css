@@ -23,6 +23,12 @@
   text-transform: uppercase;
 }
 
+.field label span {
+  font-weight: 400;
+  letter-spacing: 0;
+  text-transform: none;
+}
+
 .field :is(input, select, textarea) {
   display: block;
   width: 100%;
@@ -115,18 +121,6 @@
   font-weight: 800;
   line-height: 1rem;
   text-align: center;
-}
-
-.form-notice {
-  padding: 12px 14px;
-  border-radius: 10px;
-  background: var(--warning-tint);
-  color: var(--warning);
-  font-size: 0.875rem;
-}
-
-.form-notice strong {
-  display: block;
 }
 
 .multiline {

@@ -38,15 +38,6 @@
   background: var(--primary-tint);
 }
 
-.notice {
-  padding: 12px 14px;
-  border-radius: 10px;
-  background: var(--warning-tint);
-  color: var(--warning);
-  font-size: 0.875rem;
-  font-weight: 600;
-}
-
 .booking-summary {
   display: flex;
   align-items: center;
@@ -87,10 +78,6 @@
 .actions {
   display: grid;
   gap: 8px;
-}
-
-.button.danger {
-  background: var(--danger);
 }
 
 .button.outline {

@@ -13,12 +13,12 @@
       .page { padding: 24px 12px; background: #f4f7f5; color: #0d0f0e; }
       .column { max-width: 520px; margin: 0 auto; }
       .header { padding: 24px; border-radius: 14px 14px 0 0; background: #204036; }
-      .sender { margin: 0 0 6px; color: #c9e4d6; font-size: 12px; font-weight: 700; letter-spacing: 1px; text-transform: uppercase; }
+      .sender { margin: 0 0 6px; color: #c9e4d6; font-size: 12px; font-weight: 700; line-height: 18px; letter-spacing: 1px; text-transform: uppercase; }
       h1 { margin: 0; color: #ffffff; font: 700 26px/32px Georgia, serif; }
       .card { padding: 24px 24px 8px; border: 1px solid #e5ece9; border-top: 0; border-radius: 0 0 14px 14px; background: #ffffff; }
       p { margin: 0 0 16px; }
-      .details { margin-bottom: 12px; }
-      .detail { padding: 10px 0; border-top: 1px solid #e5ece9; }
+      .details { margin-bottom: 20px; padding: 8px 16px; border-radius: 10px; background: #f4f7f5; }
+      .detail { padding: 8px 0; }
       .label { color: #5f6a66; font-size: 13px; font-weight: 600; line-height: 18px; }
       .button { display: inline-block; padding: 14px 24px; border-radius: 10px; background: #346556; color: #ffffff; font-weight: 700; text-decoration: none; }
       .footnote, .footer, .footer a { color: #5f6a66; font-size: 13px; line-height: 18px; }

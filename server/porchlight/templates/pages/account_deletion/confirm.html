@@ -9,7 +9,7 @@
         This also deletes <strong>{{ user.member.business.name }}</strong> and all its leads, messages
         and bookings. Your form stops working, and your staff lose access.
       </p>
-      <p class="form-notice">If you pay for Pro, cancel it in the App Store or Google Play too.</p>
+      <p class="notice">If you pay for Pro, cancel it in the App Store or Google Play too.</p>
       {{ render_field("confirmation", "Type DELETE to confirm", error, autocomplete="off", autocapitalize="characters") }}
     {% elif user.member %}
       <p>
@@ -17,7 +17,7 @@
         the owner.
       </p>
     {% endif %}
-    <button class="button destructive">Delete my account</button>
+    <button class="button danger">Delete my account</button>
     <p class="muted">This can't be undone.</p>
   </form>
 {% endblock %}

@@ -12,7 +12,7 @@
 
 {% macro render_field(name, label, is_optional=false, hint=none) %}
   <div class="field">
-    <label for="{{ name }}">{{ label }}{{ " (optional)" if is_optional else "" }}</label>
+    <label for="{{ name }}">{{ label }}{% if is_optional %} <span>(optional)</span>{% endif %}</label>
     {{ caller() }}
     {% if name in errors %}
       <p class="field-error" id="{{ name }}-error" role="alert">{{ errors[name] }}</p>

@@ -9,13 +9,13 @@
 {% endblock %}
 {% block content %}
   {% if is_rate_limited %}
-    <p class="form-notice" role="alert">
+    <p class="notice" role="alert">
       <strong>Your request hasn't been sent yet.</strong>
       Too many have come from your connection. Wait 10 minutes, then send it again.
       {% if business.phone %}If it can't wait, call {{ business.phone }}.{% endif %}
     </p>
   {% elif errors and variant.is_embedded %}
-    <p class="form-notice"><strong>Your request hasn't been sent yet.</strong> Check the fields marked below.</p>
+    <p class="notice"><strong>Your request hasn't been sent yet.</strong> Check the fields marked below.</p>
   {% endif %}
   <form class="quote-form" method="post" novalidate {% if business.is_photo_upload_enabled %}enctype="multipart/form-data"{% endif %}>
     {% call render_field("name", "Name") %}
@@ -38,7 +38,7 @@
         <input type="file" {{ render_attributes("photos") }} accept="image/*,.heic,.heif" multiple data-max-count="{{ max_photo_count }}" data-max-megabytes="{{ max_photo_megabytes }}">
       {% endcall %}
       {% if request.files.get("photos") %}
-        <p class="form-notice">Choose your photos again before you send.</p>
+        <p class="notice">Choose your photos again before you send.</p>
       {% endif %}
       <script nonce="{{ nonce }}" type="module">{% include "pages/form/photo_validation.js" %}</script>
     {% endif %}

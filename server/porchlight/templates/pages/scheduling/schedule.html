@@ -1,6 +1,6 @@
 {% extends "pages/scheduling/layout.html" %}
 {% block heading %}Pick a time{% endblock %}
-{% block subheading %}{% if picker %}Hi {{ link.lead.first_name }}, choose what suits you best.{% endif %}{% endblock %}
+{% block subheading %}{% if picker %}Hi {{ link.lead.first_name }}, choose what works for you.{% endif %}{% endblock %}
 {% block content %}
   {% if picker %}
     <div class="scheduling-header">
