@@ -23,13 +23,26 @@ export function useThread(leadId: string) {
 
 /** Marks the conversation as read while `messages` has an unread item and the screen is visible. */
 export function useMarkReadWhileVisible(leadId: string, messages: Message[]): void {
+  const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
+  const invalidateQueries = useInvalidateQueries(
+    conversationQueryKeys.all,
+    messageQueryKeys.thread(leadId),
+  );
   const newestUnreadId = messages.find(({ read }) => !read)?.id;
   const { mutate: markRead } = useMutation({
     mutationFn: () => markConversationRead(leadId),
-    onSuccess: useInvalidateQueries(conversationQueryKeys.all, messageQueryKeys.thread(leadId)),
+    onSuccess: () => {
+      invalidateQueries();
+      // Invalidation does not refetch the inactive inbox, which may next be opened offline.
+      void queryClient.refetchQueries({
+        queryKey: conversationQueryKeys.list({}),
+        exact: true,
+        type: 'inactive',
+      });
+    },
     // A failure needs no toast: the conversation stays marked as unread.
     meta: { isErrorShownInline: true },
   });
