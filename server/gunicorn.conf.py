@@ -7,9 +7,13 @@ worker_class = "gevent"
 worker_connections = 2000
 # WebSockets never finish on their own, so a restart always waits for the whole timeout.
 graceful_timeout = 5
+# The default control socket is one path under $HOME, which every instance would share.
+control_socket_disable = True
 wsgi_app = "porchlight.wsgi:app"
 
 
 def post_worker_init(_worker: object) -> None:
-    """Exclude the imported modules from garbage collection, whose full passes stall requests."""
+    # A full garbage collection over the imported modules would stall every open request.
     gc.freeze()
+    # With the default threshold of 700 objects, one page of leads triggers several collections.
+    gc.set_threshold(20_000)

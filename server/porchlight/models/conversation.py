@@ -20,6 +20,7 @@ class Conversation(Base):
             "business_id",
             "last_message_at",
             "id",
+            postgresql_include=["lead_id"],
             postgresql_where=text("has_unread_reply"),
         ),
     )

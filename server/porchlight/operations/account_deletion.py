@@ -3,7 +3,7 @@
 from sqlalchemy import delete, exists, select
 
 from porchlight.errors import InvalidFieldsError
-from porchlight.models import Business, Member, RetiredSlug, TokenPurpose, User, db
+from porchlight.models import Business, Lead, Member, RetiredSlug, TokenPurpose, User, db
 from porchlight.operations.account_emails import ACCOUNT_DELETION_EMAIL, queue_link_email
 from porchlight.operations.email_tokens import (
     InvalidLinkError,
@@ -55,6 +55,11 @@ def _require_confirmation(confirmation: str) -> None:
 
 def _delete_business(business: Business) -> None:
     """Sign every member out and delete `business`. Foreign keys cascade to all of its rows."""
+    # Lock in the order that writers do. The cascade's own order can deadlock with them.
+    for model in (Member, Lead):
+        db.session.execute(
+            select(model.id).filter_by(business_id=business.id).with_for_update(key_share=True)
+        )
     statement = select(User).join(User.member).where(Member.business_id == business.id)
     for user in db.session.scalars(statement).all():
         revoke_sessions(user)

@@ -9,7 +9,7 @@ from porchlight.clock import get_current_time
 from porchlight.formatting import format_day_and_time, format_duration
 from porchlight.integrations.email_rendering import CalendarAttachment, EmailBody, EmailLink
 from porchlight.integrations.icalendar_file import build_calendar_attachment
-from porchlight.models import Booking, BookingStatus, db
+from porchlight.models import ArchiveReason, Booking, BookingStatus, db
 from porchlight.operations.outbox import build_reply_address, queue_customer_email
 from porchlight.operations.scheduling_links import create_booking_management_url
 
@@ -48,7 +48,8 @@ def send_booking_reminders() -> None:
     )
     for booking in db.session.scalars(statement).all():
         booking.reminder_due_at = None
-        if _can_email_customer(booking):
+        is_discarded = booking.lead.archive_reason in (ArchiveReason.LOST, ArchiveReason.SPAM)
+        if _can_email_customer(booking) and not is_discarded:
             queue_customer_email(booking.lead, _build_body(booking, "See you soon", "is coming up"))
     db.session.commit()
 

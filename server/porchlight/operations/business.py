@@ -1,3 +1,5 @@
+from pydantic import MISSING
+
 from porchlight.errors import ConflictError
 from porchlight.models import Business, Member, MemberStatus, Role, Subscription, User, db
 from porchlight.operations.form_fields import build_default_form_fields
@@ -41,8 +43,13 @@ def create_business(user: User, request: CreateBusinessRequest) -> Business:
 def update_business(member: Member, request: UpdateBusinessRequest) -> Business:
     require_owner(member)
     business = member.business
-    for name, value in request.model_dump(exclude_unset=True).items():
+    changes = request.model_dump(exclude={"owner_name", "hours"}, exclude_unset=True)
+    for name, value in changes.items():
         setattr(business, name, value)
+    if request.owner_name is not MISSING:
+        member.name = request.owner_name
+    if request.hours is not MISSING:
+        member.hours = request.hours.model_dump()
     publish_account_updated(business.id)
     db.session.commit()
     return business

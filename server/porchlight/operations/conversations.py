@@ -49,7 +49,7 @@ def list_conversations(member: Member, query: ConversationQuery) -> Page[InboxEn
 
 def count_unread_conversations(member: Member) -> int:
     statement = _select_conversations(member, is_unread=True)
-    return db.session.scalars(statement.with_only_columns(func.count(Conversation.id))).one()
+    return db.session.scalars(statement.with_only_columns(func.count(Conversation.lead_id))).one()
 
 
 def mark_conversation_read(member: Member, lead_id: UUID) -> None:
@@ -59,7 +59,7 @@ def mark_conversation_read(member: Member, lead_id: UUID) -> None:
     if conversation is None:
         return
 
-    if member.id == get_lead_recipient(lead).id:
+    if member.id in (lead.assignee_id, get_lead_recipient(lead).id):
         conversation.unread_email_due_at = None
     if member.id == lead.assignee_id and conversation.has_unread_reply:
         conversation.has_unread_reply = False

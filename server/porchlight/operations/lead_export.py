@@ -1,6 +1,7 @@
 """Streams every lead of a business as CSV, with one column for each question ever asked."""
 
 from collections.abc import Iterator, Sequence
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import JSONB
@@ -40,25 +41,37 @@ SOURCE_LABELS = {
 def export_leads(member: Member) -> Iterator[str]:
     # This function is not a generator, so the check runs before the response starts.
     require_owner(member)
-    return _generate_csv_chunks(member, _list_answer_labels(member))
+    return _generate_csv_chunks(member, member.business.zone_info, _list_answer_labels(member))
 
 
 def _list_answer_labels(member: Member) -> Sequence[str]:
-    label = func.jsonb_array_elements(Lead.answers, type_=JSONB).op("->>")("label").label("label")
-    statement = select(label).where(build_lead_visibility(member)).distinct().order_by(label)
+    """Leave out the answer that filled `Lead.address`, which has a fixed column."""
+    answer = func.jsonb_array_elements(Lead.answers, type_=JSONB).column_valued(
+        joins_implicitly=True
+    )
+    label = answer["label"].astext.label("label")
+    statement = (
+        select(label)
+        .select_from(Lead)
+        .where(build_lead_visibility(member), answer["value"].astext.is_distinct_from(Lead.address))
+        .distinct()
+        .order_by(label)
+    )
     return db.session.scalars(statement).all()
 
 
-def _generate_csv_chunks(member: Member, answer_labels: Sequence[str]) -> Iterator[str]:
+def _generate_csv_chunks(
+    member: Member, zone: ZoneInfo, answer_labels: Sequence[str]
+) -> Iterator[str]:
     headers = ["Received", *FIXED_HEADERS, *map(protect_text, answer_labels), *CAMPAIGN_PARAMETERS]
     yield BYTE_ORDER_MARK + format_csv_rows([headers])
 
     statement = select_visible_leads(member).order_by(Lead.created_at.desc(), Lead.id.desc())
     for leads in db.session.scalars(statement.execution_options(yield_per=BATCH_SIZE)).partitions():
-        yield format_csv_rows([_build_row(member, lead, answer_labels) for lead in leads])
+        yield format_csv_rows([_build_row(lead, zone, answer_labels) for lead in leads])
 
 
-def _build_row(member: Member, lead: Lead, answer_labels: Sequence[str]) -> list[str]:
+def _build_row(lead: Lead, zone: ZoneInfo, answer_labels: Sequence[str]) -> list[str]:
     text_cells = [
         lead.name,
         lead.email,
@@ -72,7 +85,7 @@ def _build_row(member: Member, lead: Lead, answer_labels: Sequence[str]) -> list
         *(_join_answers(lead, label) for label in answer_labels),
         *((lead.utm or {}).get(key) for key in CAMPAIGN_PARAMETERS),
     ]
-    received_at = lead.created_at.astimezone(member.business.zone_info)
+    received_at = lead.created_at.astimezone(zone)
     return [f"{received_at:%Y-%m-%d %H:%M}", *map(protect_text, text_cells)]
 
 

@@ -7,7 +7,7 @@ from pydantic import MISSING
 from sqlalchemy.dialects.postgresql import insert
 
 from porchlight.clock import get_current_time
-from porchlight.errors import ConflictError, InvalidFieldsError
+from porchlight.errors import ConflictError, ForbiddenError, InvalidFieldsError
 from porchlight.integrations.events import EventType
 from porchlight.integrations.push import PushService
 from porchlight.models import Lead, LeadSource, Member, MemberStatus, Stage, db
@@ -15,6 +15,7 @@ from porchlight.operations.assignment import assign_lead
 from porchlight.operations.calendar_sync import request_lead_calendar_sync
 from porchlight.operations.live_events import publish_lead_event
 from porchlight.operations.permissions import require_owner, require_pro, require_write_access
+from porchlight.operations.scheduling_links import revoke_customer_links
 from porchlight.operations.stages import record_first_response, set_stage
 from porchlight.operations.visibility import get_visible_lead, select_visible_members
 from porchlight.schemas.leads import CreateLeadRequest, UpdateLeadRequest
@@ -26,6 +27,8 @@ def create_manual_lead(member: Member, request: CreateLeadRequest) -> Lead:
     """Create a lead that is assigned to `member`. Repeating `request.id` returns the first lead."""
     require_pro(member.business, "Adding leads by hand")
     _require_contact(request.email, request.phone)
+    if _lock_active_member(member, member.id) is None:
+        raise ForbiddenError("You're no longer on this team.")
     lead = db.session.scalar(
         insert(Lead)
         .values(
@@ -97,6 +100,10 @@ def _change_stage_manually(member: Member, lead: Lead, stage: Stage) -> None:
 def _update_details(lead: Lead, details: dict[str, str | None]) -> None:
     if "address" in details:
         _update_address_answer(lead, details["address"])
+    if lead.email and details.get("email", lead.email) != lead.email:
+        # The previous address may be a stranger's, and the new one has not seen the thread.
+        revoke_customer_links(lead)
+        lead.email_references = []
     for field_name, value in details.items():
         setattr(lead, field_name, value)
     _require_contact(lead.email, lead.phone)

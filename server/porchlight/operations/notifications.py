@@ -9,18 +9,18 @@ from sqlalchemy.dialects.postgresql import insert
 from porchlight.clock import get_current_time
 from porchlight.errors import NotFoundError
 from porchlight.models import (
-    Booking,
     Device,
     Lead,
     Member,
     Notification,
+    NotificationKind,
     NotificationReceipt,
     Reminder,
     UserSession,
     db,
 )
 from porchlight.operations.pagination import Page, fetch_page
-from porchlight.operations.visibility import select_visible_bookings, select_visible_leads
+from porchlight.operations.visibility import select_visible_leads
 from porchlight.schemas.base import PageQuery
 
 RETENTION_PERIOD = timedelta(days=7)
@@ -58,14 +58,15 @@ def list_pending_notifications(
     )
     is_reminder_done = exists().where(Reminder.id == Notification.id, Reminder.done)
     visible_lead = select_visible_leads(member).where(Lead.id == Notification.lead_id)
-    visible_booking = select_visible_bookings(member).where(Booking.id == Notification.booking_id)
+    # A member must learn of a booking that was taken from them, which is no longer visible.
+    is_about_booking = Notification.kind == NotificationKind.BOOKING
 
     statement = select(Notification).where(
         Notification.member_id == member.id,
         Notification.created_at >= device.registered_at,
         ~has_receipt,
         ~is_reminder_done,
-        visible_lead.exists() | visible_booking.exists(),
+        is_about_booking | visible_lead.exists(),
     )
     return fetch_page(statement, query, Notification.created_at, Notification.id, is_ascending=True)
 

@@ -1,3 +1,5 @@
+import unicodedata
+
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 
@@ -8,7 +10,7 @@ PASSWORD_HASHER = PasswordHasher(time_cost=2, memory_cost=19456, parallelism=1)
 
 
 def hash_password(password: str) -> str:
-    return PASSWORD_HASHER.hash(password)
+    return PASSWORD_HASHER.hash(_normalize_password(password))
 
 
 def verify_password(user: User | None, password: str) -> bool:
@@ -17,6 +19,11 @@ def verify_password(user: User | None, password: str) -> bool:
         hash_password(password)
         return False
     try:
-        return PASSWORD_HASHER.verify(user.password_hash, password)
+        return PASSWORD_HASHER.verify(user.password_hash, _normalize_password(password))
     except VerifyMismatchError:
         return False
+
+
+def _normalize_password(password: str) -> str:
+    """Keyboards differ in whether an accented letter is one code point or two."""
+    return unicodedata.normalize("NFKC", password)

@@ -2,6 +2,7 @@ from typing import TypeVar
 
 from sqlalchemy import Select, select
 
+from porchlight.errors import NotFoundError
 from porchlight.models import Booking, Lead, Member, db
 
 Row = TypeVar("Row")
@@ -16,4 +17,5 @@ def lock_rows(*rows: Member | Lead | Booking) -> None:
     """Lock and reload `rows`. Pass them as member, lead, booking."""
     # Session.refresh would repeat the joins that loaded a row, and lock those tables too.
     for row in rows:
-        db.session.scalar(add_row_lock(select(type(row)).filter_by(id=row.id)))
+        if db.session.scalar(add_row_lock(select(type(row)).filter_by(id=row.id))) is None:
+            raise NotFoundError("This is no longer available.")

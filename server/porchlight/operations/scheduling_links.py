@@ -118,6 +118,14 @@ def get_booking_by_token(token: str) -> Booking:
     return booking
 
 
+def revoke_customer_links(lead: Lead) -> None:
+    """Delete the scheduling and management links of `lead`. Does not commit."""
+    db.session.execute(delete(SchedulingLink).where(SchedulingLink.lead_id == lead.id))
+    db.session.execute(
+        delete(BookingManagementLink).where(BookingManagementLink.booking.has(lead_id=lead.id))
+    )
+
+
 def purge_expired_links() -> None:
     cutoff = get_current_time() - EXPIRED_LINK_RETENTION
     db.session.execute(delete(SchedulingLink).where(SchedulingLink.expires_at < cutoff))

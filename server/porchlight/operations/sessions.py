@@ -7,7 +7,7 @@ from porchlight.clock import get_current_time
 from porchlight.crypto import generate_token, hash_token
 from porchlight.errors import UnauthenticatedError
 from porchlight.integrations.events import EventType, LiveEvent, publish_event
-from porchlight.models import Member, User, UserSession, db
+from porchlight.models import User, UserSession, db
 
 SESSION_LIFETIME = timedelta(days=90)
 # Limits writes to last_used_at, which would otherwise happen on every request.
@@ -15,7 +15,7 @@ LAST_USED_RESOLUTION = timedelta(hours=1)
 SESSION_BY_TOKEN_QUERY = (
     select(UserSession)
     .where(UserSession.token_hash == bindparam("token_hash"))
-    .options(joinedload(UserSession.user).joinedload(User.member).joinedload(Member.business))
+    .options(joinedload(UserSession.user).joinedload(User.member))
 )
 
 
@@ -29,7 +29,7 @@ def add_session(user: User, *, is_from_email_link: bool = False) -> str:
 
 
 def authenticate_token(token: str) -> UserSession:
-    """Return the session of `token`, with its user, member and business loaded."""
+    """Return the session of `token`, with its user and member loaded."""
     now = get_current_time()
     session = db.session.scalar(SESSION_BY_TOKEN_QUERY, {"token_hash": hash_token(token)})
     if session is None or now - session.last_used_at >= SESSION_LIFETIME:

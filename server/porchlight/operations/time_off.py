@@ -6,6 +6,7 @@ from porchlight.clock import get_current_time
 from porchlight.errors import NotFoundError
 from porchlight.models import Member, TimeOff, db
 from porchlight.operations.live_events import publish_account_updated
+from porchlight.operations.members import lock_visible_member
 from porchlight.operations.pagination import Page, fetch_page
 from porchlight.operations.permissions import require_write_access
 from porchlight.operations.visibility import get_visible_member
@@ -22,7 +23,7 @@ def list_time_off(actor: Member, member_id: UUID, query: PageQuery) -> Page[Time
 
 
 def create_time_off(actor: Member, member_id: UUID, request: TimeOffRequest) -> TimeOff:
-    member = get_visible_member(actor, member_id)
+    member = lock_visible_member(actor, member_id)
     require_write_access(actor)
 
     time_off = TimeOff(member=member, start=request.start, end=request.end)

@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from porchlight.errors import ConflictError, UnauthenticatedError
 from porchlight.models import User, db
+from porchlight.operations.row_locks import add_row_lock
 
 
 class EmailTakenError(ConflictError):
@@ -22,8 +23,7 @@ def insert_user(email: str, password_hash: str | None = None) -> User | None:
 
 
 def find_user_for_update(condition: ColumnElement[bool]) -> User | None:
-    statement = select(User).where(condition).with_for_update(key_share=True)
-    return db.session.scalar(statement.execution_options(populate_existing=True))
+    return db.session.scalar(add_row_lock(select(User).where(condition)))
 
 
 def lock_user(user: User) -> None:

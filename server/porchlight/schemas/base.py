@@ -1,9 +1,16 @@
-from pydantic import BaseModel, ConfigDict, Field
+from pydantic import BaseModel, ConfigDict, Field, model_validator
 from pydantic.alias_generators import to_camel
 
 
 class RequestSchema(BaseModel):
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True)
+
+
+class QuerySchema(RequestSchema):
+    @model_validator(mode="before")
+    @classmethod
+    def omit_empty_values(cls, parameters: dict[str, object]) -> dict[str, object]:
+        return {name: value for name, value in parameters.items() if value != ""}
 
 
 class ResponseSchema(BaseModel):
@@ -17,7 +24,7 @@ class ResponseSchema(BaseModel):
     )
 
 
-class PageQuery(RequestSchema):
+class PageQuery(QuerySchema):
     cursor: str | None = Field(default=None, max_length=200)
     limit: int = Field(default=50, ge=1, le=100)
 

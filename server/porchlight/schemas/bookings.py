@@ -7,7 +7,7 @@ from pydantic import Field
 
 from porchlight.models import BookingStatus, MemberStatus
 from porchlight.models.booking import MAX_DURATION_MINUTES
-from porchlight.schemas.base import PageQuery, RequestSchema, ResponseSchema
+from porchlight.schemas.base import PageQuery, QuerySchema, RequestSchema, ResponseSchema
 from porchlight.schemas.field_types import CalendarDate, Instant, Notes
 
 DurationMinutes = Annotated[int, Field(ge=5, le=MAX_DURATION_MINUTES)]
@@ -56,7 +56,7 @@ class UpdateBookingRequest(RequestSchema):
     notes: Notes
 
 
-class DismissBookingQuery(RequestSchema):
+class DismissBookingQuery(QuerySchema):
     should_email_customer: bool = True
 
 

@@ -49,6 +49,8 @@ class UpdateBusinessRequest(RequestSchema):
     """An omitted field keeps its value."""
 
     name: Name | MISSING = MISSING
+    owner_name: Name | MISSING = MISSING
+    hours: WeeklyHours | MISSING = Field(default=MISSING, description="The owner's working hours.")
     timezone: TimezoneKey | MISSING = MISSING
     phone: OptionalPhoneNumber = None
     privacy_policy_url: Annotated[WebUrl | None, BlankAsNone] = None

@@ -8,6 +8,8 @@ from typing import Annotated
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field
 
+from porchlight.schemas.field_errors import REQUIRED_MESSAGE
+
 # Control characters other than whitespace, and unpaired surrogates. PostgreSQL refuses NUL.
 UNSTORABLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f\ud800-\udfff]")
 # Zero-width characters, direction marks and variation selectors, which copy and paste adds.
@@ -15,7 +17,12 @@ INVISIBLE_CHARACTERS = re.compile(
     "[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff]"
 )
 DASHES = re.compile("[\u2010-\u2015\u2212\u30fc]")
-PHONE_PATTERN = re.compile(r"(?P<number>\(?\+?[0-9 ()./-]+)(,? ?(x|ext\.?|#) ?[0-9]{1,6})?", re.I)
+PHONE_PATTERN = re.compile(
+    r"(?P<number>\(?\+?[0-9 ()./-]+)"
+    r"(?P<extension>,? ?(x|ext(ension)?[.:]?|#) ?[0-9]{1,6})?"
+    r"(?P<label> ?\([a-z ]+\))?",
+    re.I,
+)
 PHONE_DIGIT_COUNTS = range(7, 21)
 SUPPORTED_YEARS = range(2000, 2200)
 
@@ -36,9 +43,18 @@ def convert_blank_to_none(value: object) -> object:
     return None if normalize_single_line(value) == "" else value
 
 
+def require_visible_text(value: str) -> str:
+    if not _remove_formatting(value):
+        raise ValueError(REQUIRED_MESSAGE)
+    return value
+
+
 def normalize_email(value: str) -> str:
     try:
-        result = validate_email(_remove_formatting(value), check_deliverability=False)
+        # test_environment only admits the .test domain, which people use to try the product.
+        result = validate_email(
+            _remove_formatting(value), check_deliverability=False, test_environment=True
+        )
     except EmailNotValidError as error:
         raise ValueError("Enter an email address like name@example.com.") from error
     if result.ascii_email is None:
@@ -75,7 +91,9 @@ SingleLine = BeforeValidator(normalize_single_line)
 Multiline = BeforeValidator(normalize_multiline)
 BlankAsNone = BeforeValidator(convert_blank_to_none)
 
-Name = Annotated[str, Field(min_length=1, max_length=100), SingleLine]
+Name = Annotated[
+    str, Field(min_length=1, max_length=100), SingleLine, AfterValidator(require_visible_text)
+]
 Notes = Annotated[str, Field(max_length=5000), Multiline]
 SearchText = Annotated[str, Field(max_length=200), SingleLine]
 Token = Annotated[str, Field(min_length=1, max_length=200), SingleLine]

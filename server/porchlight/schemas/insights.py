@@ -2,7 +2,7 @@ from datetime import date
 from enum import IntEnum
 
 from porchlight.models import LeadSource
-from porchlight.schemas.base import RequestSchema, ResponseSchema
+from porchlight.schemas.base import QuerySchema, ResponseSchema
 
 
 class InsightsDayCount(IntEnum):
@@ -11,7 +11,7 @@ class InsightsDayCount(IntEnum):
     QUARTER = 90
 
 
-class InsightsQuery(RequestSchema):
+class InsightsQuery(QuerySchema):
     day_count: InsightsDayCount = InsightsDayCount.MONTH
 
 

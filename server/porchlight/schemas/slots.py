@@ -3,14 +3,14 @@ from uuid import UUID
 
 from pydantic import ValidationInfo, field_validator
 
-from porchlight.schemas.base import RequestSchema, ResponseSchema
+from porchlight.schemas.base import QuerySchema, ResponseSchema
 from porchlight.schemas.bookings import DurationMinutes
 from porchlight.schemas.field_types import CalendarDate
 
 MAX_DAY_COUNT = 62
 
 
-class SlotQuery(RequestSchema):
+class SlotQuery(QuerySchema):
     start_date: CalendarDate
     end_date: CalendarDate
     duration_minutes: DurationMinutes | None = None

@@ -3,6 +3,7 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import BeforeValidator, Field, ValidationInfo, field_validator
+from pydantic_core import PydanticUseDefault
 
 from porchlight.schemas.base import RequestSchema, ResponseSchema
 from porchlight.schemas.field_types import (
@@ -56,6 +57,13 @@ class SubmissionRequest(RequestSchema):
     honeypot: str | None = Field(
         default=None, alias="leaveBlank", description="When filled, nothing is created."
     )
+
+    @field_validator("answers", "source", mode="before")
+    @classmethod
+    def replace_null_with_default(cls, value: object) -> object:
+        if value is None:
+            raise PydanticUseDefault
+        return value
 
     @field_validator("phone")
     @classmethod

@@ -1,3 +1,6 @@
+from functools import partial
+from operator import call
+
 import pytest
 from sqlalchemy import select
 
@@ -9,9 +12,12 @@ from tests.accounts.support import (
     redeem_token,
     sign_up,
 )
+from tests.bookings.support import post_booking
 from tests.support.client import create_client, create_token_client
+from tests.support.concurrency import run_concurrently
 from tests.support.events import capture_events
 from tests.support.factories import BookingFactory, LeadFactory, MessageFactory, ReminderFactory
+from tests.support.messages import deliver_reply, send_message
 
 
 def delete_account(client, confirmation="DELETE"):
@@ -122,3 +128,16 @@ def test_staff_deletion_keeps_bookings(owner_client, lead, staff, staff_client):
     delete_account(staff_client)
 
     assert owner_client.get(f"/bookings/{booking.id}").json["status"] == "scheduled"
+
+
+def test_deletion_concurrent_with_writes_causes_no_server_error(owner_client, lead):
+    requests = [
+        partial(owner_client.post, "/me/delete", json={"confirmation": "DELETE"}),
+        partial(send_message, owner_client, lead),
+        partial(post_booking, owner_client, lead),
+        partial(deliver_reply, lead),
+    ]
+
+    responses = run_concurrently(call, requests)
+
+    assert max(response.status_code for response in responses) < 500

@@ -110,3 +110,15 @@ def test_change_is_published_to_staff(owner_client, staff):
         owner_client.patch("/business", json={"name": "Oak"})
 
     assert events == [{"type": "account.updated"}]
+
+
+def test_owner_name_is_applied_to_the_owner(owner_client):
+    owner_client.patch("/business", json={"ownerName": "Dana Park"})
+
+    assert owner_client.get("/me").json["member"]["name"] == "Dana Park"
+
+
+def test_hours_are_applied_to_the_owner(owner_client):
+    owner_client.patch("/business", json={"hours": {"sat": [["10:00", "14:00"]]}})
+
+    assert owner_client.get("/me").json["member"]["hours"]["sat"] == [["10:00", "14:00"]]

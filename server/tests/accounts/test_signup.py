@@ -58,3 +58,17 @@ def test_concurrent_signups_create_one_user(app):
     responses = run_concurrently(sign_up, clients)
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409, 409, 409]
+
+
+def test_address_in_the_test_domain_is_accepted(client):
+    assert sign_up(client, "sam@example.test").status_code == 201
+
+
+def test_password_matches_in_another_unicode_form(client):
+    client.post("/auth/signup", json={"email": "sam@example.com", "password": "pa\u0308ssword"})
+
+    response = client.post(
+        "/auth/login", json={"email": "sam@example.com", "password": "p\u00e4ssword"}
+    )
+
+    assert response.status_code == 200

@@ -196,3 +196,13 @@ def test_dismissed_booking_gets_no_reminder(owner_client, lead, smtp_sink, clock
     send_reminders_at(clock, "10:00", "2027-01-11")
 
     assert "See you soon" not in list_headings(smtp_sink)
+
+
+@pytest.mark.parametrize("reason", ["lost", "spam"])
+def test_discarded_lead_gets_no_reminder(owner_client, lead, smtp_sink, clock, reason):
+    post_booking(owner_client, lead, "10:00")
+    owner_client.post(f"/leads/{lead.id}/archive", json={"reason": reason})
+
+    send_reminders_at(clock, "10:00", "2027-01-11")
+
+    assert list_headings(smtp_sink) == ["You're booked"]

@@ -74,3 +74,9 @@ def test_read_only_staff_cannot_add_time_off(staff_client, staff):
     expire_pro(staff.business)
 
     assert post_time_off(staff_client, staff).status_code == 402
+
+
+def test_removed_member_gets_no_time_off(owner_client, staff):
+    owner_client.delete(f"/members/{staff.id}")
+
+    assert post_time_off(owner_client, staff).status_code == 404

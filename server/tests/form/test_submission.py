@@ -63,6 +63,9 @@ def test_invalid_value_is_a_field_error(submit_json, values, expected_errors):
         ("+1\ufe0d-555-010-0142", "+1-555-010-0142"),
         ("(555) 010 0142", "(555) 010 0142"),
         ("555.010.0142", "555.010.0142"),
+        ("555-010-0142 (cell)", "555-010-0142 (cell)"),
+        ("555-010-0142 ext: 12", "555-010-0142 ext: 12"),
+        ("555-010-0142 extension 12", "555-010-0142 extension 12"),
         ("\uff15\uff15\uff15\uff10\uff11\uff14\uff12", "5550142"),
     ],
 )
@@ -121,3 +124,12 @@ def test_submission_runs_a_fixed_number_of_statements(submit_json):
         submit_json(submissionId=SUBMISSION_ID)
 
     assert len(statements) == 8
+
+
+def test_name_of_invisible_characters_is_refused(submit_json):
+    assert submit_json(name="\u200b").json["fields"] == {"name": "Fill this in."}
+
+
+@pytest.mark.parametrize("field_name", ["answers", "source"])
+def test_null_optional_field_is_accepted(submit_json, field_name):
+    assert submit_json(**{field_name: None}).status_code == 201

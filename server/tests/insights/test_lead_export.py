@@ -78,3 +78,13 @@ def test_deleted_lead_is_not_exported(owner, owner_client):
     LeadFactory(assignee=owner, deleted_at=FROZEN_TIME)
 
     assert export_rows(owner_client) == []
+
+
+def test_address_answer_gets_no_second_column(owner, owner_client):
+    LeadFactory(
+        assignee=owner, address="4 Mill Lane", answers=[build_answer("Where?", "4 Mill Lane")]
+    )
+
+    [row] = export_rows(owner_client)
+
+    assert "Where?" not in row

@@ -1,7 +1,10 @@
+from functools import partial
+from operator import call
 from uuid import uuid4
 
 import pytest
 
+from tests.support.concurrency import run_concurrently
 from tests.support.events import capture_events
 from tests.support.factories import LeadFactory
 from tests.support.plans import expire_pro, grant_pro
@@ -70,3 +73,15 @@ def test_id_from_another_business_is_not_found(owner_client):
     response = owner_client.post("/leads", json={**REQUEST, "id": str(other_lead.id)})
 
     assert response.status_code == 404
+
+
+def test_concurrent_removal_leaves_no_lead_with_the_removed_member(
+    owner_client, staff, staff_client
+):
+    create_lead = partial(staff_client.post, "/leads", json=REQUEST)
+    remove_staff = partial(owner_client.delete, f"/members/{staff.id}")
+
+    run_concurrently(call, [remove_staff, *[create_lead] * 5])
+
+    leads = owner_client.get("/leads").json["items"]
+    assert str(staff.id) not in [lead["assigneeId"] for lead in leads]

@@ -18,11 +18,11 @@ def register_device(client):
     return device_url
 
 
-def add_notification(member, lead, title="New request", **values):
+def add_notification(member, lead, title="New request", kind=NotificationKind.NEW_LEAD, **values):
     notification = Notification(
         member_id=member.id,
         lead_id=lead.id,
-        kind=NotificationKind.NEW_LEAD,
+        kind=kind,
         title=title,
         body="Deep clean",
         **values,
@@ -126,7 +126,7 @@ def test_notification_about_own_booking_needs_no_assignment(staff, staff_client,
     device_url = register_device(staff_client)
     booking = BookingFactory(lead=lead, member=staff)
 
-    add_notification(staff, lead, "New booking", booking_id=booking.id)
+    add_notification(staff, lead, "New booking", NotificationKind.BOOKING, booking_id=booking.id)
 
     assert list_pending_titles(staff_client, device_url) == ["New booking"]
 
@@ -147,3 +147,25 @@ def test_purge_deletes_notifications_older_than_seven_days(owner, lead):
     run_periodic_task(TaskName.PURGE_OLD_NOTIFICATIONS)
 
     assert list_notification_titles(owner) == ["Retained"]
+
+
+def test_staff_learn_that_their_booking_was_given_away(
+    owner, owner_client, staff, staff_client, lead
+):
+    device_url = register_device(staff_client)
+    booking = BookingFactory(lead=lead, member=staff)
+
+    owner_client.post(f"/bookings/{booking.id}/reschedule", json={"memberId": owner.id})
+
+    assert list_pending_titles(staff_client, device_url) == ["Booking given to Dana Reyes"]
+
+
+def test_staff_learn_that_deleting_a_lead_canceled_their_booking(
+    owner_client, staff, staff_client, lead
+):
+    device_url = register_device(staff_client)
+    BookingFactory(lead=lead, member=staff)
+
+    owner_client.delete(f"/leads/{lead.id}")
+
+    assert list_pending_titles(staff_client, device_url) == ["Booking canceled"]

@@ -155,3 +155,14 @@ def test_move_to_taken_slot_shows_notice(client, move_url, business, owner):
 
     assert response.status_code == 409
     assert "no longer available" in get_text(response, "[role=alert]")
+
+
+@pytest.mark.parametrize(
+    ("email", "expected_status"), [("priya@example.com", 200), ("priya.raman@example.com", 410)]
+)
+def test_changing_the_email_revokes_the_link(
+    client, owner_client, lead, management_url, email, expected_status
+):
+    owner_client.patch(f"/leads/{lead.id}", json={"email": email})
+
+    assert client.get(management_url).status_code == expected_status
