@@ -26,7 +26,7 @@ export function EmailCustomerRow({ customer, ...switchProps }: EmailCustomerRowP
       {...switchProps}
       icon="mail-outline"
       title={`Email ${firstName}`}
-      subtitle="Includes a calendar invite."
+      subtitle="Includes a calendar update."
     />
   );
 }

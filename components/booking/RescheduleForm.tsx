@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes, isEqual } from 'date-fns';
 import { useState } from 'react';
 
 import { EmailCustomerRow } from '@/components/booking/EmailCustomerRow';
@@ -26,17 +26,24 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
   const rescheduling = useRescheduleBooking(booking.id);
   const [shouldEmailCustomer, setShouldEmailCustomer] = useState(true);
   const bookedDate = getLocalDate(booking.start, business.timezone);
+  const bookedMinutes = differenceInMinutes(booking.end, booking.start);
   const selection = useSlotSelection(
     {
       memberId: booking.member.status === 'active' ? booking.memberId : member.id,
-      durationMinutes: differenceInMinutes(booking.end, booking.start),
+      durationMinutes: bookedMinutes,
       date: bookedDate >= today ? bookedDate : undefined,
     },
     booking.id,
   );
+  const { memberId, durationMinutes } = selection;
+  const isUnchanged =
+    selection.time !== undefined &&
+    isEqual(selection.time.start, booking.start) &&
+    durationMinutes === bookedMinutes &&
+    memberId === booking.memberId;
 
   function submitReschedule(time: SelectedTime) {
-    const { memberId, durationMinutes } = selection;
+    if (isUnchanged) return navigation.goBack();
     rescheduling.mutate(
       { ...time, memberId, durationMinutes, shouldEmailCustomer },
       { onSuccess: handleRescheduled, onError: playErrorHaptic },
@@ -62,8 +69,12 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
         }
         selection={selection}
         mutation={rescheduling}
-        actionLabel="Move to"
-        caption={describeCustomerNotice(booking.lead, shouldEmailCustomer)}
+        actionLabel={isUnchanged ? 'Keep' : 'Move to'}
+        caption={
+          isUnchanged
+            ? 'This is the current time, so nothing changes.'
+            : describeCustomerNotice(booking.lead, shouldEmailCustomer)
+        }
         onSubmit={(time) => requirePro(() => submitReschedule(time))}
       >
         <RowGroup>
