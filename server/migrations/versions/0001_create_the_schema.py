@@ -357,6 +357,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_leads_assignee_id_id_business_id"),
+        "leads",
+        ["assignee_id", "id", "business_id"],
+        unique=False,
+        postgresql_where="deleted_at IS NULL",
+    )
+    op.create_index(
         op.f("ix_leads_assignee_id_stage_created_at_id"),
         "leads",
         ["assignee_id", "stage", "created_at", "id"],
@@ -994,6 +1001,11 @@ def downgrade() -> None:
         op.f("ix_leads_assignee_id_stage_created_at_id"),
         table_name="leads",
         postgresql_where=sa.text("deleted_at IS NULL AND archived_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_leads_assignee_id_id_business_id"),
+        table_name="leads",
+        postgresql_where="deleted_at IS NULL",
     )
     op.drop_index(op.f("ix_leads_assignee_id_created_at_id"), table_name="leads")
     op.drop_table("leads")

@@ -93,6 +93,8 @@ class Lead(Base):
         Index(None, "business_id", "deleted_at", "id", postgresql_where="deleted_at IS NOT NULL"),
         # Serves the counts. Its keys repeat, so PostgreSQL deduplicates it to a few pages.
         Index(None, "business_id", "stage", "assignee_id", postgresql_where=IS_IN_PIPELINE),
+        # Serves the count of unread conversations without reading the table.
+        Index(None, "assignee_id", "id", "business_id", postgresql_where="deleted_at IS NULL"),
         build_trigram_index("search_text"),
     )
 
