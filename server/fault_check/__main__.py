@@ -1,3 +1,4 @@
+import signal
 import sys
 
 import click
@@ -42,4 +43,6 @@ def format_result(name: str, result: Result) -> str:
 
 
 if __name__ == "__main__":
+    # Raise KeyboardInterrupt on SIGTERM too, so that the stack is stopped and deleted.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     check_faults()

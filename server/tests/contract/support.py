@@ -78,11 +78,11 @@ def fill_valid_values(case, valid_values, *, query=None, body=None):
     return filled_case
 
 
-def send_case(client, case):
-    """Send `case` with the client's session token, or with the inbound secret if it needs that."""
+def send_and_validate_case(client, case):
+    """Return the response to `case`. Raise if it is a 5xx or does not match openapi.json."""
     limiter.reset()
     is_inbound_email = case.operation is OPERATIONS["receive_email"]
-    return case.call(
+    response = case.call(
         app=client.application,
         session=client,
         auth=("inbound", "test-inbound-secret") if is_inbound_email else None,
@@ -91,8 +91,5 @@ def send_case(client, case):
             "Authorization": client.environ_base["HTTP_AUTHORIZATION"],
         },
     )
-
-
-def assert_response_matches_schema(client, case):
-    response = send_case(client, case)
     case.validate_response(response, checks=RESPONSE_CHECKS)
+    return response

@@ -7,11 +7,11 @@ import pytest
 from tests.contract.strategies import EDGE_JSON_VALUES, EDGE_TEXTS
 from tests.contract.support import (
     OPERATIONS,
-    assert_response_matches_schema,
     fill_valid_values,
     generate_simplest_case,
     list_body_fields,
     list_query_parameters,
+    send_and_validate_case,
 )
 
 
@@ -25,7 +25,7 @@ def test_response_to_edge_value_in_query_matches_schema(owner_client, valid_valu
 
     for name, value in product(list_query_parameters(case.operation), EDGE_TEXTS):
         edge_case = fill_valid_values(case, valid_values, query={name: value})
-        assert_response_matches_schema(owner_client, edge_case)
+        send_and_validate_case(owner_client, edge_case)
 
 
 @pytest.mark.parametrize("operation_id", filter_operation_ids(list_body_fields))
@@ -34,4 +34,4 @@ def test_response_to_edge_value_in_body_matches_schema(owner_client, valid_value
 
     for name, value in product(list_body_fields(case.operation), EDGE_TEXTS + EDGE_JSON_VALUES):
         edge_case = fill_valid_values(case, valid_values, body={name: value})
-        assert_response_matches_schema(owner_client, edge_case)
+        send_and_validate_case(owner_client, edge_case)

@@ -5,12 +5,11 @@ from schemathesis import GenerationMode
 
 from tests.contract.support import (
     OPERATIONS,
-    assert_response_matches_schema,
     fill_valid_values,
     fuzz_settings,
     generate_simplest_case,
     select_valid_values,
-    send_case,
+    send_and_validate_case,
 )
 
 # These validate their input, then refuse it for lack of a credential or a precondition.
@@ -38,19 +37,28 @@ def replace_generated_values(case, valid_values):
 def test_valid_values_reach_the_operation(owner_client, valid_values, operation_id):
     case = fill_valid_values(generate_simplest_case(OPERATIONS[operation_id]), valid_values)
 
-    response = send_case(owner_client, case)
+    response = send_and_validate_case(owner_client, case)
 
     assert response.status_code in (200, 201, 204), response.text
 
 
-@pytest.mark.parametrize("operation_id", OPERATIONS)
+@pytest.mark.parametrize("operation_id", sorted(REFUSED_OPERATION_IDS))
+def test_missing_precondition_is_refused(owner_client, valid_values, operation_id):
+    case = fill_valid_values(generate_simplest_case(OPERATIONS[operation_id]), valid_values)
+
+    response = send_and_validate_case(owner_client, case)
+
+    assert response.status_code in range(400, 500)
+
+
+@pytest.mark.parametrize("operation_id", OPERATION_IDS_WITH_INPUT)
 @fuzz_settings
 @given(data=st.data())
 def test_response_to_valid_request_matches_schema(owner_client, valid_values, operation_id, data):
     case = data.draw(OPERATIONS[operation_id].as_strategy(GenerationMode.POSITIVE))
     replace_generated_values(case, valid_values)
 
-    assert_response_matches_schema(owner_client, case)
+    send_and_validate_case(owner_client, case)
 
 
 @pytest.mark.parametrize("operation_id", OPERATION_IDS_WITH_INPUT)
@@ -62,4 +70,4 @@ def test_response_to_arbitrary_request_matches_schema(
     case = data.draw(OPERATIONS[operation_id].as_strategy(mode))
     replace_generated_values(case, row_ids)
 
-    assert_response_matches_schema(owner_client, case)
+    send_and_validate_case(owner_client, case)
