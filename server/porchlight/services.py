@@ -4,8 +4,8 @@ from dataclasses import dataclass
 
 from flask import current_app
 
-from porchlight.integrations.calendar_client import CalendarClient
-from porchlight.integrations.google_calendar import create_calendar_client
+from porchlight.integrations.google_calendar.client import create_calendar_client
+from porchlight.integrations.google_calendar.interface import CalendarClient
 from porchlight.integrations.purchases import PurchaseVerifier, create_purchase_verifier
 from porchlight.integrations.push import PushService, StoredPushService
 from porchlight.settings import Settings

@@ -7,9 +7,9 @@ from werkzeug import Response
 from dev.fake_purchases import build_fake_purchase
 from porchlight.clock import get_current_time
 from porchlight.models import Business, StorePurchase, Subscription, db
-from porchlight.operations.live_events import publish_account_updated
-from porchlight.operations.purchase_records import record_purchase
-from porchlight.operations.subscriptions import TRIAL_DURATION
+from porchlight.operations.billing.purchase_records import record_purchase
+from porchlight.operations.billing.subscriptions import TRIAL_DURATION
+from porchlight.operations.common.live_events import publish_account_updated
 
 LISTED_BUSINESS_COUNT = 20
 

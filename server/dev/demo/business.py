@@ -14,7 +14,7 @@ from porchlight.models import (
     User,
     db,
 )
-from porchlight.operations.passwords import hash_password
+from porchlight.operations.accounts.passwords import hash_password
 
 DEMO_SLUG = "maple-cleaning"
 DEMO_PASSWORD = "porchlight-demo"

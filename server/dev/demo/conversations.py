@@ -3,9 +3,9 @@ from datetime import timedelta
 from pathlib import Path
 
 from porchlight.models import Direction, Lead, Message, MessageStatus, db
-from porchlight.operations.conversations import set_last_message
-from porchlight.operations.message_status import FailureReason
-from porchlight.operations.message_templates import add_default_message_templates
+from porchlight.operations.messages.conversations import set_last_message
+from porchlight.operations.messages.message_status import FailureReason
+from porchlight.operations.messages.message_templates import add_default_message_templates
 
 MESSAGES_FILE = Path(__file__).with_name("conversations.csv")
 STATUSES_BY_STATE = {

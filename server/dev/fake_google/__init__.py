@@ -8,9 +8,12 @@ import os
 from flask import Blueprint
 
 from dev.fake_google import event_routes, oauth_routes, viewer_routes
-from porchlight.integrations.calendar_client import CalendarClient
-from porchlight.integrations.google_calendar import GoogleCalendarClient, create_calendar_client
-from porchlight.integrations.google_calendar_oauth import GoogleConfig
+from porchlight.integrations.google_calendar.client import (
+    GoogleCalendarClient,
+    create_calendar_client,
+)
+from porchlight.integrations.google_calendar.interface import CalendarClient
+from porchlight.integrations.google_calendar.oauth import GoogleConfig
 from porchlight.settings import Settings
 
 URL_PREFIX = "/dev/google"

@@ -6,7 +6,7 @@ from porchlight.api.common.auth_rate_limits import (
 )
 from porchlight.api.common.authentication import get_current_session
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import account, account_deletion
+from porchlight.operations.accounts import account, account_deletion
 from porchlight.schemas.account import (
     AccountResponse,
     ChangeEmailRequest,

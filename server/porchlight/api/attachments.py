@@ -6,7 +6,7 @@ from flask import Blueprint, Response, send_file
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_file_endpoint
 from porchlight.models.attachment import IMAGE_CONTENT_TYPES
-from porchlight.operations.attachments import get_visible_attachment
+from porchlight.operations.messages.attachments import get_visible_attachment
 
 GENERIC_CONTENT_TYPE = "application/octet-stream"
 

@@ -13,7 +13,7 @@ from porchlight.api.common.authentication import (
     get_optional_session,
 )
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import auth
+from porchlight.operations.accounts import auth
 from porchlight.schemas.auth import (
     EmailTokenRequest,
     LoginRequest,

@@ -5,8 +5,8 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import bookings
-from porchlight.operations.visibility import get_visible_booking
+from porchlight.operations.bookings import bookings
+from porchlight.operations.common.visibility import get_visible_booking
 from porchlight.schemas.bookings import (
     BookingPage,
     BookingQuery,

@@ -4,7 +4,7 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member, get_current_session
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import business
+from porchlight.operations.accounts import business
 from porchlight.schemas.business import (
     BusinessResponse,
     CreateBusinessRequest,

@@ -4,7 +4,7 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import calendar_connection
+from porchlight.operations.calendar import calendar_connection
 from porchlight.schemas.calendar import (
     CalendarAuthorizationResponse,
     CalendarConnectionResponse,

@@ -4,7 +4,7 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import conversations
+from porchlight.operations.messages import conversations
 from porchlight.schemas.conversations import (
     ConversationPage,
     ConversationQuery,

@@ -11,7 +11,7 @@ from porchlight.errors import UnauthenticatedError
 from porchlight.extensions import sock
 from porchlight.integrations.events import EventType, LiveEvent, subscribe_to_events
 from porchlight.models import db
-from porchlight.operations.sessions import authenticate_token
+from porchlight.operations.accounts.sessions import authenticate_token
 from porchlight.schemas.events import AuthenticationFrame
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10

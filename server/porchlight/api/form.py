@@ -5,7 +5,7 @@ from porchlight.api.common.endpoint import define_endpoint, define_file_endpoint
 from porchlight.errors import InvalidFieldsError
 from porchlight.integrations.qr_codes import render_qr_code_png
 from porchlight.models import Business
-from porchlight.operations import form_fields
+from porchlight.operations.form import form_fields
 from porchlight.schemas.form import (
     MAX_FIELD_COUNT,
     MAX_QR_URL_BYTES,

@@ -2,7 +2,7 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations.insights import compute_insights
+from porchlight.operations.leads.insights import compute_insights
 from porchlight.schemas.insights import InsightsQuery, InsightsResponse
 
 blueprint = Blueprint("insights", __name__)

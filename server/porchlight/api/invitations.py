@@ -10,7 +10,7 @@ from porchlight.api.common.authentication import (
 )
 from porchlight.api.common.endpoint import define_endpoint
 from porchlight.extensions import limiter
-from porchlight.operations import invitation_responses, invitations
+from porchlight.operations.staff import invitation_responses, invitations
 from porchlight.schemas.auth import SessionResponse
 from porchlight.schemas.invitations import (
     AcceptInvitationRequest,

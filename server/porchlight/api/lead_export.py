@@ -2,7 +2,7 @@ from flask import Blueprint, Response, stream_with_context
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_file_endpoint
-from porchlight.operations import lead_export
+from porchlight.operations.leads import lead_export
 
 blueprint = Blueprint("lead_export", __name__)
 

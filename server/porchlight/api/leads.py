@@ -5,8 +5,8 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import lead_archive, lead_queries, lead_removal, leads
-from porchlight.operations.visibility import get_visible_lead
+from porchlight.operations.common.visibility import get_visible_lead
+from porchlight.operations.leads import lead_archive, lead_queries, lead_removal, leads
 from porchlight.schemas.base import PageQuery
 from porchlight.schemas.leads import (
     ArchiveLeadRequest,

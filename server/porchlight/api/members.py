@@ -4,7 +4,7 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import member_removal, members
+from porchlight.operations.staff import member_removal, members
 from porchlight.schemas.members import MemberPage, MemberResponse, UpdateMemberRequest
 
 blueprint = Blueprint("members", __name__)

@@ -5,7 +5,7 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import message_templates
+from porchlight.operations.messages import message_templates
 from porchlight.schemas.message_templates import (
     MessageTemplatePage,
     MessageTemplateRequest,

@@ -5,7 +5,7 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import messages
+from porchlight.operations.messages import messages
 from porchlight.schemas.base import PageQuery
 from porchlight.schemas.messages import (
     MessageFullTextResponse,

@@ -4,7 +4,7 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import reminders
+from porchlight.operations.reminders import reminders
 from porchlight.schemas.reminder_list import ReminderPage
 from porchlight.schemas.reminders import ReminderQuery, ReminderRequest, ReminderResponse
 

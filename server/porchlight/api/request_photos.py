@@ -4,7 +4,7 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import request_photos
+from porchlight.operations.form import request_photos
 from porchlight.schemas.request_photos import RequestPhotoPage
 
 blueprint = Blueprint("request_photos", __name__)

@@ -5,7 +5,7 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations.scheduling_links import create_scheduling_url
+from porchlight.operations.scheduling.scheduling_links import create_scheduling_url
 from porchlight.schemas.scheduling_links import CreateSchedulingLinkRequest, SchedulingLinkResponse
 
 blueprint = Blueprint("scheduling_links", __name__)

@@ -4,7 +4,7 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import availability
+from porchlight.operations.bookings import availability
 from porchlight.schemas.slots import SlotPage, SlotQuery
 
 blueprint = Blueprint("slots", __name__)

@@ -4,9 +4,9 @@ from flask import Blueprint, Response, request
 
 from porchlight.api.common.endpoint import define_endpoint
 from porchlight.errors import InvalidFieldsError
-from porchlight.operations.answers import find_answer_errors
-from porchlight.operations.public_business import get_business_by_slug
-from porchlight.operations.submissions import Submission, submit_quote_request
+from porchlight.operations.form.answers import find_answer_errors
+from porchlight.operations.form.public_business import get_business_by_slug
+from porchlight.operations.form.submissions import Submission, submit_quote_request
 from porchlight.pages.common.form_limits import create_submission_limit
 from porchlight.pages.common.form_post import handle_form_post
 from porchlight.schemas.submissions import SubmissionRequest, SubmissionResponse

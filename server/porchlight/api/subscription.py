@@ -3,7 +3,7 @@ from flask import Blueprint
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
 from porchlight.extensions import limiter
-from porchlight.operations import purchases, subscriptions
+from porchlight.operations.billing import purchases, subscriptions
 from porchlight.schemas.subscription import (
     AppleNotificationRequest,
     BillingConfigurationResponse,

@@ -5,7 +5,7 @@ from flask import Blueprint
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations import time_off
+from porchlight.operations.bookings import time_off
 from porchlight.schemas.base import PageQuery
 from porchlight.schemas.time_off import TimeOffPage, TimeOffRequest, TimeOffResponse
 

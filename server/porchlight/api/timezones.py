@@ -2,7 +2,7 @@ from flask import Blueprint
 
 from porchlight import timezones
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.operations.pagination import Page
+from porchlight.operations.common.pagination import Page
 from porchlight.schemas.timezones import TimezonePage
 
 blueprint = Blueprint("timezones", __name__)

@@ -4,8 +4,8 @@ import click
 from flask import Blueprint
 
 from porchlight.errors import NotFoundError
-from porchlight.operations import subscriptions
-from porchlight.operations.public_business import get_business_by_slug
+from porchlight.operations.billing import subscriptions
+from porchlight.operations.form.public_business import get_business_by_slug
 
 MAX_GRANT_DAYS = 36_500
 

@@ -6,10 +6,10 @@ from flask import Blueprint, redirect, url_for
 from flask.typing import ResponseReturnValue
 
 from porchlight.models import Booking, BookingStatus
-from porchlight.operations import booking_management
-from porchlight.operations.availability import SlotTakenError
-from porchlight.operations.booking_management import ChangeNotAllowedError
-from porchlight.operations.scheduling_links import (
+from porchlight.operations.bookings.availability import SlotTakenError
+from porchlight.operations.scheduling import booking_management
+from porchlight.operations.scheduling.booking_management import ChangeNotAllowedError
+from porchlight.operations.scheduling.scheduling_links import (
     MANAGEMENT_PATH,
     ExpiredLinkError,
     get_booking_by_token,

@@ -1,7 +1,7 @@
 from flask import Blueprint, redirect, request
 from werkzeug import Response
 
-from porchlight.integrations.google_calendar_oauth import CALLBACK_PATH
+from porchlight.integrations.google_calendar.oauth import CALLBACK_PATH
 from porchlight.urls import build_app_url
 
 FORWARDED_PARAMETERS = ("code", "state", "error")

@@ -1,7 +1,7 @@
 from flask import Blueprint, Response, request
 
 from porchlight.models import LeadSource
-from porchlight.operations.public_business import get_business_by_slug
+from porchlight.operations.form.public_business import get_business_by_slug
 from porchlight.pages.common.form_page import FormVariant, render_form
 from porchlight.pages.common.form_post import handle_form_post
 

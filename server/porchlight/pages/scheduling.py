@@ -13,8 +13,8 @@ from porchlight.formatting import (
     format_duration,
 )
 from porchlight.models import SchedulingLink
-from porchlight.operations import self_booking
-from porchlight.operations.scheduling_links import (
+from porchlight.operations.scheduling import self_booking
+from porchlight.operations.scheduling.scheduling_links import (
     SCHEDULING_PATH,
     ExpiredLinkError,
     get_scheduling_link,

@@ -1,7 +1,7 @@
 from celery import shared_task
 
 from porchlight.integrations.task_queue import TaskName
-from porchlight.operations import auth
+from porchlight.operations.accounts import auth
 
 
 @shared_task(name=TaskName.PURGE_EXPIRED_TOKENS)

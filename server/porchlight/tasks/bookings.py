@@ -1,7 +1,7 @@
 from celery import shared_task
 
 from porchlight.integrations.task_queue import TaskName
-from porchlight.operations import booking_emails
+from porchlight.operations.bookings import booking_emails
 
 
 @shared_task(name=TaskName.SEND_BOOKING_REMINDERS)

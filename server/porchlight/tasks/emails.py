@@ -3,7 +3,7 @@ from uuid import UUID
 from celery import shared_task
 
 from porchlight.integrations.task_queue import TaskName
-from porchlight.operations import email_delivery
+from porchlight.operations.emails import email_delivery
 from porchlight.services import get_services
 
 

@@ -1,7 +1,7 @@
 from celery import shared_task
 
 from porchlight.integrations.task_queue import TaskName
-from porchlight.operations import lead_removal
+from porchlight.operations.leads import lead_removal
 
 
 @shared_task(name=TaskName.PURGE_DELETED_LEADS)

@@ -1,7 +1,7 @@
 from celery import shared_task
 
 from porchlight.integrations.task_queue import TaskName
-from porchlight.operations import notifications
+from porchlight.operations.reminders import notifications
 
 
 @shared_task(name=TaskName.PURGE_OLD_NOTIFICATIONS)

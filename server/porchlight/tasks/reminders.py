@@ -1,7 +1,7 @@
 from celery import shared_task
 
 from porchlight.integrations.task_queue import TaskName
-from porchlight.operations import first_response, reminders
+from porchlight.operations.reminders import first_response, reminders
 from porchlight.services import get_services
 
 

@@ -1,7 +1,7 @@
 from celery import shared_task
 
 from porchlight.integrations.task_queue import TaskName
-from porchlight.operations import replies
+from porchlight.operations.messages import replies
 
 
 @shared_task(name=TaskName.SEND_UNREAD_REPLY_EMAILS)

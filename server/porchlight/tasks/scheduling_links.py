@@ -1,7 +1,7 @@
 from celery import shared_task
 
 from porchlight.integrations.task_queue import TaskName
-from porchlight.operations import scheduling_links
+from porchlight.operations.scheduling import scheduling_links
 
 
 @shared_task(name=TaskName.PURGE_EXPIRED_LINKS)

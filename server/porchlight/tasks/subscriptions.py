@@ -1,7 +1,7 @@
 from celery import shared_task
 
 from porchlight.integrations.task_queue import TaskName
-from porchlight.operations import purchases
+from porchlight.operations.billing import purchases
 from porchlight.services import get_services
 
 

@@ -7,7 +7,7 @@ import pytest
 
 from porchlight import models
 from porchlight.models import db
-from porchlight.operations.conversations import set_last_message
+from porchlight.operations.messages.conversations import set_last_message
 from tests.support import factories
 from tests.support.client import create_client
 from tests.support.clock import FROZEN_TIME

@@ -1,7 +1,7 @@
 import pytest
 
 from porchlight.models import MemberStatus
-from porchlight.operations.booking_cancellation import cancel_booking
+from porchlight.operations.bookings.booking_cancellation import cancel_booking
 from porchlight.services import get_services
 from tests.bookings.support import list_local_times, post_booking, post_reschedule
 from tests.support.events import capture_events

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from pydantic import SecretStr
 
-from porchlight.integrations.google_calendar import create_calendar_client
+from porchlight.integrations.google_calendar.client import create_calendar_client
 from porchlight.models import CalendarConnection, db
 from tests.calendar.booking_requests import create_booking, get_calendar_status
 from tests.support.google_server import parse_query

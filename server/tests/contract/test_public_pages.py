@@ -6,7 +6,7 @@ from hypothesis import strategies as st
 
 from porchlight.extensions import limiter
 from porchlight.models import FieldType, db
-from porchlight.operations.scheduling_links import (
+from porchlight.operations.scheduling.scheduling_links import (
     add_scheduling_link,
     create_booking_management_url,
 )

@@ -7,7 +7,7 @@ from sqlalchemy import update
 from porchlight.integrations.email_rendering import Email, EmailBody
 from porchlight.integrations.task_queue import TaskName
 from porchlight.models import OutgoingEmail, db
-from porchlight.operations.outbox import queue_email
+from porchlight.operations.emails.outbox import queue_email
 from tests.support.messages import list_messages, send_message
 from tests.support.smtp_sink import get_html_body
 from tests.support.tasks import discard_queued_tasks, run_periodic_task, run_queued_tasks

@@ -7,7 +7,7 @@ from werkzeug.serving import make_server
 
 from porchlight.integrations.events import EventType
 from porchlight.models import db
-from porchlight.operations.live_events import publish_lead_event
+from porchlight.operations.common.live_events import publish_lead_event
 from tests.support.client import create_client, create_session_token, create_token_client
 from tests.support.events import capture_events
 

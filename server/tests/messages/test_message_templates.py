@@ -1,7 +1,7 @@
 import pytest
 
 from porchlight.models import MessageTemplate, db
-from porchlight.operations.message_templates import add_default_message_templates
+from porchlight.operations.messages.message_templates import add_default_message_templates
 from tests.support.client import create_client
 from tests.support.factories import OwnerFactory
 from tests.support.plans import expire_pro

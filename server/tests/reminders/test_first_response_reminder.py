@@ -6,7 +6,7 @@ import pytest
 
 from porchlight.integrations.task_queue import TaskName
 from porchlight.models import ArchiveReason, Stage, TimeOff, db
-from porchlight.operations.first_response import schedule_first_response_reminder
+from porchlight.operations.reminders.first_response import schedule_first_response_reminder
 from tests.support.clock import FROZEN_TIME
 from tests.support.factories import LeadFactory, update_row
 from tests.support.notifications import list_notification_titles

@@ -3,7 +3,7 @@
 import pytest
 
 from porchlight.models import Stage, db
-from porchlight.operations.scheduling_links import create_booking_management_url
+from porchlight.operations.scheduling.scheduling_links import create_booking_management_url
 from tests.self_booking.pages import create_link_url
 from tests.support.factories import BookingFactory
 

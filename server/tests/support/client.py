@@ -4,7 +4,7 @@ from flask import current_app, has_app_context
 from flask.testing import FlaskClient
 
 from porchlight.models import db
-from porchlight.operations.sessions import add_session
+from porchlight.operations.accounts.sessions import add_session
 
 
 class IsolatedClient(FlaskClient):

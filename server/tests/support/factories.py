@@ -7,7 +7,7 @@ from factory.alchemy import SQLAlchemyModelFactory
 
 from porchlight import models
 from porchlight.models import db
-from porchlight.operations.passwords import hash_password
+from porchlight.operations.accounts.passwords import hash_password
 from tests.support.clock import FROZEN_TIME
 
 PASSWORD = "correct horse battery"

@@ -2,7 +2,7 @@ from flask import g, request
 
 from porchlight.errors import ForbiddenError, UnauthenticatedError
 from porchlight.models import Member, UserSession
-from porchlight.operations.sessions import authenticate_token
+from porchlight.operations.accounts.sessions import authenticate_token
 
 
 def get_bearer_token() -> str:

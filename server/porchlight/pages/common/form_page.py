@@ -9,10 +9,10 @@ from flask import Response, make_response, render_template, request
 
 from porchlight.crypto import generate_token
 from porchlight.models import Business, FormField, Lead, LeadSource
-from porchlight.operations.lead_details import list_lead_details
-from porchlight.operations.request_photos import MAX_PHOTO_COUNT, MAX_PHOTO_MEGABYTES
-from porchlight.operations.scheduling_offer import create_scheduling_offer
-from porchlight.operations.submissions import Outcome
+from porchlight.operations.form.request_photos import MAX_PHOTO_COUNT, MAX_PHOTO_MEGABYTES
+from porchlight.operations.form.submissions import Outcome
+from porchlight.operations.leads.lead_details import list_lead_details
+from porchlight.operations.scheduling.scheduling_offer import create_scheduling_offer
 from porchlight.pages.common.form_snapshot import dump_form_snapshot
 from porchlight.schemas.submissions import MISSING_CONTACT_MESSAGE, extract_campaign
 

@@ -12,10 +12,10 @@ from porchlight.api.common.error_handlers import DATABASE_OUTAGE_ERRORS, log_dat
 from porchlight.api.common.request_body import read_request_body
 from porchlight.errors import InvalidFieldsError
 from porchlight.models import Business, FormField, LeadSource
-from porchlight.operations.answers import find_answer_errors
-from porchlight.operations.public_business import get_business_by_slug
-from porchlight.operations.request_photos import normalize_photos
-from porchlight.operations.submissions import Submission, submit_quote_request
+from porchlight.operations.form.answers import find_answer_errors
+from porchlight.operations.form.public_business import get_business_by_slug
+from porchlight.operations.form.request_photos import normalize_photos
+from porchlight.operations.form.submissions import Submission, submit_quote_request
 from porchlight.pages.common.form_limits import create_submission_limit, create_upload_limit
 from porchlight.pages.common.form_page import (
     FormVariant,

@@ -6,7 +6,7 @@ from flask import render_template, request
 
 from porchlight.extensions import limiter
 from porchlight.models import Business, Lead
-from porchlight.operations.scheduling_links import ExpiredLinkError
+from porchlight.operations.scheduling.scheduling_links import ExpiredLinkError
 
 
 def get_request_token() -> str:

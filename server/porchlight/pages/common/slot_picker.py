@@ -8,7 +8,7 @@ from flask import request
 from pydantic import TypeAdapter
 
 from porchlight.intervals import Interval
-from porchlight.operations.offered_slots import group_slots_by_date
+from porchlight.operations.scheduling.offered_slots import group_slots_by_date
 from porchlight.schemas.field_types import Instant
 
 INSTANT_ADAPTER: TypeAdapter[datetime] = TypeAdapter(Instant)

@@ -1,0 +1,1 @@
+"""Google's OAuth and Calendar APIs, behind `interface.CalendarClient`."""

@@ -1,0 +1,1 @@
+"""Users, sessions, credentials and business setup."""

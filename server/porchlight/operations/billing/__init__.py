@@ -1,0 +1,1 @@
+"""The trial, store purchases and operator grants."""

@@ -1,0 +1,1 @@
+"""Google Calendar connections, event sync and busy times."""

@@ -1,0 +1,1 @@
+"""Steps that every domain shares: visibility, permissions, paging, locks and events."""

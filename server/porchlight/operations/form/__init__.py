@@ -1,0 +1,1 @@
+"""The public quote form and its submissions."""

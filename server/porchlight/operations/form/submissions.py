@@ -1,0 +1,103 @@
+"""Creates a lead from a submission of the public form."""
+
+import hashlib
+from collections.abc import Sequence
+from contextlib import AbstractContextManager
+from dataclasses import dataclass
+from enum import Enum, auto
+from uuid import uuid4
+
+from sqlalchemy import bindparam, func, select
+
+from porchlight.integrations.push import PushService
+from porchlight.models import Business, FormField, Lead, LeadSource, db
+from porchlight.models.lead import generate_reply_token
+from porchlight.operations.common.visibility import get_owner
+from porchlight.operations.form.answers import find_address, label_answers
+from porchlight.operations.form.new_lead_notifications import notify_new_lead, queue_new_lead_emails
+from porchlight.operations.form.request_photos import add_request_photos
+from porchlight.operations.reminders.first_response import schedule_first_response_reminder
+from porchlight.schemas.submissions import SubmissionRequest
+
+DIGEST_LOCK_QUERY = select(func.pg_advisory_xact_lock(func.hashtext(bindparam("digest"))))
+LEAD_BY_DIGEST_QUERY = select(Lead).where(
+    Lead.business_id == bindparam("business_id"), Lead.submission_digest == bindparam("digest")
+)
+
+
+@dataclass(frozen=True)
+class Submission:
+    """A validated quote request."""
+
+    business: Business
+    # The custom fields that the customer saw, which the owner may have edited since.
+    fields: Sequence[FormField]
+    content: SubmissionRequest
+    photos: Sequence[bytes] = ()
+
+
+class Outcome(Enum):
+    CREATED = auto()
+    REPEATED = auto()
+    DISCARDED = auto()
+
+
+def submit_quote_request(
+    push: PushService, submission: Submission, rate_limit: AbstractContextManager[None]
+) -> tuple[Lead, Outcome]:
+    """Create the lead inside `rate_limit`, so that only an accepted submission is counted.
+
+    The lead that is returned with Outcome.DISCARDED is not stored.
+    """
+    lead = _build_lead(submission)
+    if submission.content.honeypot:
+        return lead, Outcome.DISCARDED
+    if original_lead := _find_original_lead(lead):
+        return original_lead, Outcome.REPEATED
+
+    with rate_limit:
+        lead.assignee = get_owner(submission.business.id)
+        schedule_first_response_reminder(lead)
+        # Queueing sets lead.email_references, which after the insert would cost an UPDATE.
+        queue_new_lead_emails(lead, photo_count=len(submission.photos))
+        db.session.add(lead)
+        db.session.flush()
+        add_request_photos(lead, submission.photos)
+        notify_new_lead(push, lead)
+        db.session.commit()
+    return lead, Outcome.CREATED
+
+
+def _build_lead(submission: Submission) -> Lead:
+    content = submission.content
+    return Lead(
+        id=uuid4(),
+        business=submission.business,
+        name=content.name,
+        email=content.email,
+        phone=content.phone,
+        address=find_address(submission.fields, content.answers),
+        answers=label_answers(submission.fields, content.answers),
+        source=LeadSource(content.source),
+        utm=content.utm or None,
+        submission_digest=_compute_digest(submission) if content.submission_id else None,
+        reply_token=generate_reply_token(),
+        email_references=[],
+    )
+
+
+def _compute_digest(submission: Submission) -> str:
+    digest = hashlib.sha256(submission.content.model_dump_json(exclude={"utm"}).encode())
+    for photo in submission.photos:
+        digest.update(photo)
+    return digest.hexdigest()
+
+
+def _find_original_lead(lead: Lead) -> Lead | None:
+    """Return the stored lead with the same digest, after waiting for a concurrent insert of it."""
+    if lead.submission_digest is None:
+        return None
+    db.session.execute(DIGEST_LOCK_QUERY, {"digest": lead.submission_digest})
+    return db.session.scalar(
+        LEAD_BY_DIGEST_QUERY, {"business_id": lead.business.id, "digest": lead.submission_digest}
+    )

@@ -1,0 +1,1 @@
+"""Leads: queries, stages, assignment, removal and reports."""

@@ -1,0 +1,1 @@
+"""Conversations with customers, in both directions."""

@@ -1,0 +1,1 @@
+"""Reminders, and the delivery of notifications to devices."""

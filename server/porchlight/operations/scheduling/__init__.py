@@ -1,0 +1,1 @@
+"""What a customer can do through a link: book, move and cancel."""
