@@ -36,14 +36,13 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
     booking.id,
   );
   const { memberId, durationMinutes } = selection;
-  const isUnchanged =
+  const isSameTime =
     selection.time !== undefined &&
     isEqual(selection.time.start, booking.start) &&
-    durationMinutes === bookedMinutes &&
-    memberId === booking.memberId;
+    durationMinutes === bookedMinutes;
 
   function submitReschedule(time: SelectedTime) {
-    if (isUnchanged) return navigation.goBack();
+    if (isSameTime && memberId === booking.memberId) return navigation.goBack();
     rescheduling.mutate(
       { ...time, memberId, durationMinutes, shouldEmailCustomer },
       { onSuccess: handleRescheduled, onError: playErrorHaptic },
@@ -69,10 +68,10 @@ export function RescheduleForm({ booking }: { booking: Booking }) {
         }
         selection={selection}
         mutation={rescheduling}
-        actionLabel={isUnchanged ? 'Keep' : 'Move to'}
+        actionLabel={isSameTime ? 'Keep' : 'Move to'}
         caption={
-          isUnchanged
-            ? 'This is the current time, so nothing changes.'
+          isSameTime
+            ? "The time stays the same, so the customer isn't told."
             : describeCustomerNotice(booking.lead, shouldEmailCustomer)
         }
         onSubmit={(time) => requirePro(() => submitReschedule(time))}
