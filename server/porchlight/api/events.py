@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from flask import Blueprint
+from flask import Blueprint, request
 from pydantic import ValidationError
 from redis import RedisError
 from simple_websocket import Server
@@ -21,6 +21,12 @@ READY_FRAME = LiveEvent(type=EventType.CONNECTION_READY).serialize_frame()
 SESSION_REVOKED_FRAME = LiveEvent(type=EventType.SESSION_REVOKED).serialize_frame()
 
 blueprint = Blueprint("events", __name__)
+
+
+@blueprint.before_request
+def decline_frame_compression() -> None:
+    """Compression holds a zlib context for each socket, and events are too short to shrink."""
+    request.environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
 
 
 @sock.route("/events", bp=blueprint)  # type: ignore[untyped-decorator]

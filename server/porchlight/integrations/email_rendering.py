@@ -12,6 +12,7 @@ from flask import render_template
 from pydantic import BaseModel, ConfigDict, Field
 
 from porchlight.clock import get_current_time
+from porchlight.integrations.icalendar_file import CalendarAttachment, render_icalendar_file
 from porchlight.settings import get_settings
 
 # With the default line length of 78, a long Message-ID is encoded and the thread breaks.
@@ -25,11 +26,6 @@ def generate_message_id() -> str:
 class EmailLink(BaseModel):
     label: str
     url: str
-
-
-class CalendarAttachment(BaseModel):
-    method: str
-    content: str
 
 
 class EmailBody(BaseModel):
@@ -71,7 +67,7 @@ def render_email(email: Email) -> EmailMessage:
     message.add_alternative(html, subtype="html")
     if attachment := email.body.calendar_attachment:
         message.add_attachment(
-            attachment.content,
+            render_icalendar_file(attachment),
             subtype="calendar",
             filename="appointment.ics",
             params={"method": attachment.method},

@@ -1,38 +1,56 @@
-"""Builds the iCalendar (RFC 5546) attachment of a customer's booking email."""
+"""Renders the iCalendar (RFC 5546) attachment of a customer's booking email."""
+
+from datetime import UTC, datetime
+from typing import Literal
+from uuid import UUID
 
 from icalendar import Calendar, Event
+from pydantic import BaseModel
 
 from porchlight.clock import get_current_time
-from porchlight.integrations.email_rendering import CalendarAttachment
-from porchlight.models import Booking, BookingStatus
 
 
-def build_calendar_attachment(booking: Booking, organizer_address: str) -> CalendarAttachment:
-    method = "CANCEL" if booking.status is BookingStatus.DISMISSED else "REQUEST"
+class CalendarAttachment(BaseModel):
+    method: Literal["REQUEST", "CANCEL"]
+    uid: UUID
+    sequence: int
+    start: datetime
+    end: datetime
+    summary: str
+    location: str | None
+    organizer_name: str
+    organizer_email: str
+    attendee_name: str
+    attendee_email: str
+
+
+def render_icalendar_file(attachment: CalendarAttachment) -> str:
     calendar = Calendar()
     calendar.add("prodid", "-//Porchlight//Bookings//EN")
     calendar.add("version", "2.0")
-    calendar.add("method", method)
-    calendar.add_component(_build_event(booking, organizer_address))
-    return CalendarAttachment(method=method, content=calendar.to_ical().decode())
+    calendar.add("method", attachment.method)
+    calendar.add_component(_build_event(attachment))
+    content: bytes = calendar.to_ical()
+    return content.decode()
 
 
-def _build_event(booking: Booking, organizer_address: str) -> Event:
-    lead = booking.lead
+def _build_event(attachment: CalendarAttachment) -> Event:
     event = Event()
-    event.add("uid", str(booking.id))
-    event.add("sequence", booking.icalendar_sequence)
-    event.add("status", "CANCELLED" if booking.status is BookingStatus.DISMISSED else "CONFIRMED")
+    event.add("uid", str(attachment.uid))
+    event.add("sequence", attachment.sequence)
+    event.add("status", "CANCELLED" if attachment.method == "CANCEL" else "CONFIRMED")
     event.add("dtstamp", get_current_time())
-    event.add("dtstart", booking.interval.start)
-    event.add("dtend", booking.interval.end)
-    event.add("summary", f"{booking.title or 'Appointment'} with {lead.business.name}")
-    event.add("organizer", f"mailto:{organizer_address}", {"cn": lead.business.name})
+    event.add("dtstart", attachment.start.astimezone(UTC))
+    event.add("dtend", attachment.end.astimezone(UTC))
+    event.add("summary", attachment.summary)
+    event.add(
+        "organizer", f"mailto:{attachment.organizer_email}", {"cn": attachment.organizer_name}
+    )
     event.add(
         "attendee",
-        f"mailto:{lead.email}",
-        {"cn": lead.name, "partstat": "ACCEPTED", "rsvp": "FALSE"},
+        f"mailto:{attachment.attendee_email}",
+        {"cn": attachment.attendee_name, "partstat": "ACCEPTED", "rsvp": "FALSE"},
     )
-    if lead.address:
-        event.add("location", lead.address)
+    if attachment.location:
+        event.add("location", attachment.location)
     return event

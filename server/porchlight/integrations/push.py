@@ -12,7 +12,7 @@ class PushService(Protocol):
 
 
 class StoredPushService:
-    """Stores each notification for the app to fetch, and announces it on the WebSocket."""
+    """Stores each notification for the app to fetch, and publishes its id on the WebSocket."""
 
     def send_notification(self, notification: Notification) -> None:
         db.session.add(notification)

@@ -2,6 +2,7 @@ import json
 from threading import Thread
 
 import pytest
+import requests
 from simple_websocket import Client, ConnectionClosed
 from werkzeug.serving import make_server
 
@@ -105,3 +106,18 @@ def test_unassigned_staff_receive_no_lead_event(staff, lead):
         commit_lead_event(lead)
 
     assert events == []
+
+
+def test_handshake_declines_frame_compression(events_url):
+    headers = {
+        "Connection": "Upgrade",
+        "Upgrade": "websocket",
+        "Sec-WebSocket-Version": "13",
+        "Sec-WebSocket-Key": "MDEyMzQ1Njc4OWFiY2RlZg==",
+        "Sec-WebSocket-Extensions": "permessage-deflate",
+    }
+
+    with requests.get(events_url.replace("ws:", "http:"), headers=headers, stream=True) as response:
+        extensions = response.headers.get("Sec-WebSocket-Extensions")
+
+    assert (response.status_code, extensions) == (101, None)

@@ -7,8 +7,8 @@ from sqlalchemy.orm import contains_eager
 
 from porchlight.clock import get_current_time
 from porchlight.formatting import format_day_and_time, format_duration
-from porchlight.integrations.email_rendering import CalendarAttachment, EmailBody, EmailLink
-from porchlight.integrations.icalendar_file import build_calendar_attachment
+from porchlight.integrations.email_rendering import EmailBody, EmailLink
+from porchlight.integrations.icalendar_file import CalendarAttachment
 from porchlight.models import ArchiveReason, Booking, BookingStatus, db
 from porchlight.operations.emails.outbox import build_reply_address, queue_customer_email
 from porchlight.operations.scheduling.scheduling_links import create_booking_management_url
@@ -60,8 +60,25 @@ def _can_email_customer(booking: Booking) -> bool:
 
 def _queue_change_email(booking: Booking, heading: str, status_text: str) -> None:
     if _can_email_customer(booking):
-        attachment = build_calendar_attachment(booking, build_reply_address(booking.lead))
+        attachment = _build_calendar_attachment(booking)
         queue_customer_email(booking.lead, _build_body(booking, heading, status_text, attachment))
+
+
+def _build_calendar_attachment(booking: Booking) -> CalendarAttachment:
+    lead = booking.lead
+    return CalendarAttachment(
+        method="CANCEL" if booking.status is BookingStatus.DISMISSED else "REQUEST",
+        uid=booking.id,
+        sequence=booking.icalendar_sequence,
+        start=booking.start,
+        end=booking.end,
+        summary=f"{booking.title or 'Appointment'} with {lead.business.name}",
+        location=lead.address,
+        organizer_name=lead.business.name,
+        organizer_email=build_reply_address(lead),
+        attendee_name=lead.name,
+        attendee_email=lead.email,
+    )
 
 
 def _build_body(

@@ -1,5 +1,6 @@
 """The only query builders that scope rows to a member. A row that is not visible is 404."""
 
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, bindparam, select
@@ -82,4 +83,10 @@ def get_owner(business_id: UUID) -> Member:
 def get_lead_viewer_ids(lead: Lead) -> set[UUID]:
     if lead.assignee.is_owner:
         return {lead.assignee.id}
-    return {lead.assignee.id, get_owner(lead.business_id).id}
+    return {lead.assignee.id, _get_owner_id(lead.business_id)}
+
+
+# A business never changes its owner, and each event about a staff member's lead needs this id.
+@lru_cache(maxsize=10_000)
+def _get_owner_id(business_id: UUID) -> UUID:
+    return get_owner(business_id).id
