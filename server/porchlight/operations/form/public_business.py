@@ -14,6 +14,13 @@ BUSINESS_BY_SLUG_QUERY = (
 )
 
 
+class FormNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__(
+            "There's no form at this address. Check the link, or ask the business for a new one."
+        )
+
+
 def get_business_by_slug(slug: str) -> Business:
     """Match `slug` without case, since customers retype it from printed material."""
     business = None
@@ -21,7 +28,5 @@ def get_business_by_slug(slug: str) -> Business:
         result = db.session.scalars(BUSINESS_BY_SLUG_QUERY, {"slug": slug.lower()})
         business = result.unique().one_or_none()
     if business is None:
-        raise NotFoundError(
-            "There's no form at this address. Check the link, or ask the business for a new one."
-        )
+        raise FormNotFoundError
     return business

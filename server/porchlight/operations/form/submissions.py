@@ -10,11 +10,12 @@ from uuid import uuid4
 from sqlalchemy import bindparam, func, select
 
 from porchlight.integrations.push import PushService
-from porchlight.models import Business, FormField, Lead, LeadSource, db
+from porchlight.models import Business, FormField, Lead, LeadSource, Member, db
 from porchlight.models.lead import generate_reply_token
-from porchlight.operations.common.visibility import get_owner
+from porchlight.operations.common.visibility import OWNER_QUERY
 from porchlight.operations.form.answers import find_address, label_answers
 from porchlight.operations.form.new_lead_notifications import notify_new_lead, queue_new_lead_emails
+from porchlight.operations.form.public_business import FormNotFoundError
 from porchlight.operations.form.request_photos import add_request_photos
 from porchlight.operations.reminders.first_response import schedule_first_response_reminder
 from porchlight.schemas.submissions import SubmissionRequest
@@ -22,6 +23,10 @@ from porchlight.schemas.submissions import SubmissionRequest
 DIGEST_LOCK_QUERY = select(func.pg_advisory_xact_lock(func.hashtext(bindparam("digest"))))
 LEAD_BY_DIGEST_QUERY = select(Lead).where(
     Lead.business_id == bindparam("business_id"), Lead.submission_digest == bindparam("digest")
+)
+# FOR KEY SHARE blocks the deletion of the business, but no update and no other submission.
+OWNER_WITH_BUSINESS_LOCK_QUERY = OWNER_QUERY.join(Member.business).with_for_update(
+    read=True, key_share=True, of=Business
 )
 
 
@@ -56,7 +61,7 @@ def submit_quote_request(
         return original_lead, Outcome.REPEATED
 
     with rate_limit:
-        lead.assignee = get_owner(submission.business.id)
+        lead.assignee = _get_owner_with_business_lock(submission.business)
         schedule_first_response_reminder(lead)
         # Queueing sets lead.email_references, which after the insert would cost an UPDATE.
         queue_new_lead_emails(lead, photo_count=len(submission.photos))
@@ -101,3 +106,11 @@ def _find_original_lead(lead: Lead) -> Lead | None:
     return db.session.scalar(
         LEAD_BY_DIGEST_QUERY, {"business_id": lead.business.id, "digest": lead.submission_digest}
     )
+
+
+def _get_owner_with_business_lock(business: Business) -> Member:
+    """Raise FormNotFoundError if `business` was deleted after the request loaded it."""
+    owner = db.session.scalar(OWNER_WITH_BUSINESS_LOCK_QUERY, {"business_id": business.id})
+    if owner is None:
+        raise FormNotFoundError
+    return owner

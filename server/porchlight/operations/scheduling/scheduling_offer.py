@@ -7,6 +7,7 @@ from itertools import islice
 from porchlight.intervals import Interval
 from porchlight.models import Lead, db
 from porchlight.operations.common.recipients import get_lead_recipient
+from porchlight.operations.common.row_locks import lock_rows
 from porchlight.operations.scheduling.offered_slots import find_offered_slots, group_slots_by_date
 from porchlight.operations.scheduling.scheduling_links import add_scheduling_link
 
@@ -25,6 +26,8 @@ def create_scheduling_offer(lead: Lead) -> SchedulingOffer | None:
     business = lead.business
     if not business.is_self_booking_enabled:
         return None
+    # `lead` was committed earlier, so a concurrent request can have deleted its business.
+    lock_rows(lead)
     slots = find_offered_slots(get_lead_recipient(lead), business.self_booking_duration_minutes)
     if not slots:
         return None
