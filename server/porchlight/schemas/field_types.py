@@ -1,22 +1,15 @@
 """Field types that normalize what people type, shared by all request schemas."""
 
 import re
-import unicodedata
 from datetime import UTC, date, datetime
 from typing import Annotated
 
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field
 
+from porchlight.characters import DASHES, MIDDLE_DOTS, UNSTORABLE_CHARACTERS, normalize_unicode
 from porchlight.schemas.field_errors import REQUIRED_MESSAGE
 
-# Control characters other than whitespace, and unpaired surrogates. PostgreSQL refuses NUL.
-UNSTORABLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f\ud800-\udfff]")
-# Zero-width characters, direction marks and variation selectors, which copy and paste adds.
-INVISIBLE_CHARACTERS = re.compile(
-    "[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff]"
-)
-DASHES = re.compile("[\u2010-\u2015\u2212\u30fc]")
 PHONE_PATTERN = re.compile(
     r"(?P<number>\(?\+?[0-9 ()./-]+)"
     r"(?P<extension>,? ?(x|ext(ension)?[.:]?|#) ?[0-9]{1,6})?"
@@ -44,7 +37,7 @@ def convert_blank_to_none(value: object) -> object:
 
 
 def require_visible_text(value: str) -> str:
-    if not _remove_formatting(value):
+    if not normalize_unicode(value):
         raise ValueError(REQUIRED_MESSAGE)
     return value
 
@@ -53,7 +46,7 @@ def normalize_email(value: str) -> str:
     try:
         # test_environment only admits the .test domain, which people use to try the product.
         result = validate_email(
-            _remove_formatting(value), check_deliverability=False, test_environment=True
+            normalize_unicode(value), check_deliverability=False, test_environment=True
         )
     except EmailNotValidError as error:
         raise ValueError("Enter an email address like name@example.com.") from error
@@ -64,7 +57,7 @@ def normalize_email(value: str) -> str:
 
 def normalize_phone(value: str) -> str:
     """Return `value` in ASCII, with its grouping kept."""
-    phone = DASHES.sub("-", _remove_formatting(value))
+    phone = MIDDLE_DOTS.sub(".", DASHES.sub("-", normalize_unicode(value)))
     phone = re.sub(r"\d", lambda digit: str(int(digit[0])), phone)
     match = PHONE_PATTERN.fullmatch(phone)
     if match is None or len(re.findall(r"\d", match["number"])) not in PHONE_DIGIT_COUNTS:
@@ -80,10 +73,6 @@ def validate_year(value: date) -> date:
 
 def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
-
-
-def _remove_formatting(value: str) -> str:
-    return INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFKC", value)).strip()
 
 
 # In an Annotated type these follow the Field, so that its length limits apply to normalized text.

@@ -7,7 +7,7 @@ import re
 from collections.abc import Sequence
 from itertools import pairwise
 
-from porchlight.schemas.field_types import INVISIBLE_CHARACTERS
+from porchlight.characters import INVISIBLE_CHARACTERS
 
 MAX_ATTRIBUTION_LENGTH = 300
 MAX_ATTRIBUTION_LINE_COUNT = 3

@@ -6,13 +6,13 @@ Labels alone are never enough, because a customer can also write "From: 12 High 
 import re
 from collections.abc import Sequence
 
+from porchlight.characters import INVISIBLE_CHARACTERS
 from porchlight.integrations.inbound_email.attributions import (
     CLOCK_TIME,
     REPLY_ADDRESS,
     has_date,
     has_time_or_address,
 )
-from porchlight.schemas.field_types import INVISIBLE_CHARACTERS
 
 MAX_BLOCK_LINE_COUNT = 12
 MAX_LINE_LENGTH = 300

@@ -10,7 +10,7 @@ from email.policy import Compat32
 
 import webencodings
 
-from porchlight.schemas.field_types import UNSTORABLE_CHARACTERS
+from porchlight.characters import UNSTORABLE_CHARACTERS
 
 # 25 MB of base64 has about 340,000 lines.
 MAX_LINE_COUNT = 450_000

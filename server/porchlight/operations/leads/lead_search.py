@@ -1,13 +1,13 @@
 """Conditions that match leads by contact details, however those were typed."""
 
 import re
-import unicodedata
 
 import phonenumbers
 from sqlalchemy import ColumnElement, and_, false, or_, true
 
+from porchlight.characters import DASHES, MIDDLE_DOTS, normalize_unicode
 from porchlight.models.lead import Lead, normalize_search_text
-from porchlight.schemas.field_types import DASHES, INVISIBLE_CHARACTERS, PHONE_DIGIT_COUNTS
+from porchlight.schemas.field_types import PHONE_DIGIT_COUNTS
 
 PHONE_FRAGMENT = re.compile(r"[(+ ]*[0-9][0-9 ()./-]*")
 LIKE_METACHARACTERS = re.compile(r"[\\%_]")
@@ -17,7 +17,7 @@ MAX_NATIONAL_DIGIT_COUNT = 10
 
 def build_search_condition(search: str) -> ColumnElement[bool]:
     """Match leads whose name, email, address or phone holds every word of `search`."""
-    search = DASHES.sub("-", INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFKC", search)))
+    search = DASHES.sub("-", normalize_unicode(search))
     terms = [search] if PHONE_FRAGMENT.fullmatch(search) else search.replace(",", " ").split()
     return and_(true(), *map(_build_term_condition, terms))
 
@@ -33,8 +33,10 @@ def build_same_customer_condition(lead: Lead) -> ColumnElement[bool]:
 def _build_term_condition(term: str) -> ColumnElement[bool]:
     escaped_term = LIKE_METACHARACTERS.sub(r"\\\g<0>", term)
     condition = Lead.search_text.contains(normalize_search_text(escaped_term))
-    if PHONE_FRAGMENT.fullmatch(term):
-        return condition | Lead.search_text.contains(_extract_national_digits(term))
+    # A name can contain a middle dot, so only the phone condition replaces it.
+    phone = MIDDLE_DOTS.sub(".", term)
+    if PHONE_FRAGMENT.fullmatch(phone):
+        return condition | Lead.search_text.contains(_extract_national_digits(phone))
     return condition
 
 
