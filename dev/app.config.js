@@ -6,5 +6,5 @@ const config = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../asset
 module.exports = {
   ...config,
   platforms: [...config.platforms, 'web'],
-  web: { favicon: '../assets/images/favicon.png' },
+  web: { favicon: require.resolve('../assets/images/favicon.png') },
 };
