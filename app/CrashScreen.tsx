@@ -3,7 +3,7 @@ import type { FallbackProps } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { Theme } from '@/constants/theme';
+import { spacing, type Theme } from '@/constants/theme';
 import { useClearQueryCache } from '@/context/QueryProvider';
 import { useStyles } from '@/context/ThemeContext';
 
@@ -32,5 +32,10 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },
+    screen: {
+      flex: 1,
+      justifyContent: 'center',
+      padding: spacing.lg,
+      backgroundColor: colors.background,
+    },
   });

@@ -37,7 +37,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
               <ListRow
                 icon="ribbon-outline"
                 title="Plan"
-                trailing={<PlanBadge />}
+                badge={<PlanBadge />}
                 onPress={() => navigation.navigate('Subscription')}
               />
               <ListRow

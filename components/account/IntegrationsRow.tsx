@@ -14,7 +14,7 @@ export function IntegrationsRow() {
       icon="extension-puzzle-outline"
       title="Integrations"
       subtitle={isOwner ? 'Calendar, Tag Manager' : 'Google Calendar'}
-      trailing={needsReconnect && <Badge tone="warning" label="Reconnect" />}
+      badge={needsReconnect && <Badge tone="warning" label="Reconnect" />}
       onPress={() => navigation.navigate('Integrations')}
     />
   );

@@ -9,7 +9,7 @@ import { radius, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/ThemeContext';
 import type { Attachment } from '@/types/api';
 
-const THUMBNAIL_SIZE = 88;
+const THUMBNAIL_SIZE = 80;
 
 /** Thumbnails that open the photo viewer, followed by the other files. */
 export function AttachmentList({ attachments }: { attachments: Attachment[] }) {
@@ -47,7 +47,7 @@ export function AttachmentList({ attachments }: { attachments: Attachment[] }) {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     list: { gap: spacing.sm },
-    thumbnails: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    thumbnails: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
     thumbnail: {
       width: THUMBNAIL_SIZE,
       height: THUMBNAIL_SIZE,

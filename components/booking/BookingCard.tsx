@@ -11,7 +11,7 @@ import { useBookingMember } from '@/hooks/useBookingMember';
 import { useBookingTone } from '@/hooks/useBookingTone';
 import type { Booking } from '@/types/api';
 import { summarizeBooking } from '@/utils/bookingText';
-import { formatTimeRange } from '@/utils/dateFormats';
+import { formatClockTime, formatTimeRange } from '@/utils/dateFormats';
 import { joinDetails } from '@/utils/text';
 
 /** `small` has the name only, `medium` adds one line of details, and `large` a line for each. */
@@ -20,7 +20,7 @@ export type BookingCardSize = 'small' | 'medium' | 'large';
 interface BookingCardProps {
   booking: Booking;
   size?: BookingCardSize;
-  /** Names the member in the details instead of a badge, and omits the address. */
+  /** Names the member in the details instead of a badge, and omits the end time and address. */
   isNarrow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -31,11 +31,12 @@ export function BookingCard({ booking, size = 'large', isNarrow, style }: Bookin
   const navigation = useNavigation();
   const memberLabel = useBookingMember(booking).label;
   const accentColor = tones[useBookingTone(booking)].foreground;
-  const timeRange = formatTimeRange(booking.start, booking.end, useTimeZone());
+  const timeZone = useTimeZone();
+  const timeRange = formatTimeRange(booking.start, booking.end, timeZone);
   const { name, address } = booking.lead;
   const [mainDetail, ...otherDetails] = [
     isNarrow && memberLabel,
-    timeRange,
+    isNarrow ? formatClockTime(booking.start, timeZone) : timeRange,
     summarizeBooking(booking),
     !isNarrow && size === 'large' && address,
   ].filter(Boolean);

@@ -7,7 +7,7 @@ import { AppSwitch } from '@/components/ui/AppSwitch';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
-import { radius, sizes, spacing, type Theme } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, radius, sizes, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/ThemeContext';
 import {
   DEFAULT_INTERVAL,
@@ -48,7 +48,12 @@ export function DayHoursRow({
           isDisabled={isDisabled}
           onChange={(shouldOpen) => onChange(shouldOpen ? [DEFAULT_INTERVAL] : [])}
         />
-        <AppText variant="bodyStrong" style={styles.dayName} aria-hidden>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.dayName}
+          aria-hidden
+        >
           {weekday.shortName}
         </AppText>
         <View style={styles.intervals}>

@@ -58,7 +58,6 @@ export function GoogleCalendarCard({
       {canConnect && (
         <Button
           label={status === 'reconnect_required' ? 'Reconnect' : 'Connect Google Calendar'}
-
           isLoading={isConnecting}
           onPress={onConnect}
         />

@@ -56,6 +56,7 @@ export function PipelineEmptyState({ stage, counts, onSelectStage }: PipelineEmp
       <EmptyState
         {...NO_LEADS_STATE}
         message="Put your link where customers will see it, and their requests land here."
+        hasCompactIcon={false}
         action={{
           label: 'Share your form',
           icon: 'share-outline',
@@ -70,5 +71,5 @@ export function PipelineEmptyState({ stage, counts, onSelectStage }: PipelineEmp
     variant: 'secondary',
     onPress: () => onSelectStage(nonEmptyStage),
   };
-  return <EmptyState {...STAGE_EMPTY_STATES[stage]} action={action} />;
+  return <EmptyState {...STAGE_EMPTY_STATES[stage]} action={action} hasCompactIcon={false} />;
 }

@@ -33,7 +33,8 @@ export function InvitedMemberRow({ member }: { member: Member }) {
       />
       {openSheet === 'actions' && (
         <ActionSheet
-          title={member.email}
+          title="Invitation"
+          description={`Sent to ${member.email}`}
           onClose={() => setOpenSheet(null)}
           actions={[
             {

@@ -13,7 +13,7 @@ export function MemberRow({ member }: { member: Member }) {
       leading={<Avatar name={member.name} size="small" />}
       title={member.name}
       subtitle={formatWeeklyHours(member.hours)}
-      trailing={
+      badge={
         <>
           {member.role === 'owner' && <Badge tone="primary" label="Owner" />}
           {member.isReadOnly && <Badge tone="warning" label="Read-only" />}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 
@@ -7,13 +8,14 @@ export type SheetAction = ListRowProps & { onPress: () => void };
 
 interface ActionSheetProps {
   title: string;
+  description?: string;
   /** A `false` entry is skipped, so that an action can be conditional. */
   actions: (SheetAction | false)[];
   onClose: () => void;
 }
 
 /** A menu. It calls `onClose`, then the chosen action's `onPress`. */
-export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
+export function ActionSheet({ title, description, actions, onClose }: ActionSheetProps) {
   function runAction(action: SheetAction) {
     onClose();
     action.onPress();
@@ -21,6 +23,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
 
   return (
     <Sheet title={title} onClose={onClose}>
+      {description !== undefined && <AppText color="textSecondary">{description}</AppText>}
       <View>
         {actions.map(
           (action, index) =>

@@ -41,7 +41,7 @@ export function ChoiceSheet<Value extends string | number>({
                 option.value === value ? (
                   <Icon name="checkmark-circle" size={24} color="primary" />
                 ) : (
-                  <Icon name="ellipse-outline" size={24} color="inputBorder" />
+                  <Icon name="ellipse-outline" size={24} color="textMuted" />
                 )
               }
             />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { radius, spacing, type Theme } from '@/constants/theme';
+import { radius, sizes, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/ThemeContext';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import type { IconName } from '@/types/icon';
@@ -13,13 +13,26 @@ export interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps;
+  /** Pass false to omit the icon at a compact height, where `action` needs the space. */
+  hasCompactIcon?: boolean;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  hasCompactIcon = true,
+}: EmptyStateProps) {
   const styles = useStyles(createStyles);
   const isCompact = useIsCompactHeight();
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
+      {isCompact && hasCompactIcon && (
+        <View style={[styles.innerCircle, styles.compactCircle]}>
+          <Icon name={icon} size={26} color="primary" />
+        </View>
+      )}
       {!isCompact && (
         <View style={styles.outerCircle}>
           <View style={styles.innerCircle}>
@@ -56,5 +69,6 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: radius.pill,
       backgroundColor: colors.primaryTintStrong,
     },
+    compactCircle: { width: sizes.control, height: sizes.control },
     action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
   });

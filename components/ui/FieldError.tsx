@@ -17,6 +17,6 @@ export function FieldError({ message }: { message: string | undefined }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   message: { flex: 1 },
 });

@@ -15,6 +15,8 @@ export interface ListRowProps {
   tone?: Tone;
   /** Replaces the icon, for example with an Avatar. */
   leading?: ReactNode;
+  /** Follows the text, and wraps below it when the row is too narrow for both. */
+  badge?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
   onPress?: () => void;
@@ -26,6 +28,7 @@ export function ListRow({
   icon,
   tone,
   leading,
+  badge,
   trailing,
   onPress,
   hasChevron = true,
@@ -33,19 +36,22 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconBox icon={icon} tone={tone} /> : leading}
-      <View style={styles.text}>
-        <AppText
-          variant="bodyStrong"
-          color={tone === 'danger' ? 'danger' : 'text'}
-          numberOfLines={2}
-        >
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" color="textMuted" numberOfLines={3}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <AppText
+            variant="bodyStrong"
+            color={tone === 'danger' ? 'danger' : 'text'}
+            numberOfLines={2}
+          >
+            {title}
           </AppText>
-        )}
+          {Boolean(subtitle) && (
+            <AppText variant="caption" color="textMuted" numberOfLines={3}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {badge}
       </View>
       {trailing}
     </>
@@ -68,5 +74,12 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
