@@ -8,6 +8,7 @@
     <title>{{ email.subject }}</title>
     <style>
       body { margin: 0; }
+      {% if body.heading %}body { background: #f4f7f5; }{% endif %}
       .letter, .page { font: 16px/24px -apple-system, "Segoe UI", Roboto, Arial, sans-serif; overflow-wrap: anywhere; }
       .letter { padding: 16px; max-width: 560px; }
       .page { padding: 24px 12px; background: #f4f7f5; color: #0d0f0e; }
