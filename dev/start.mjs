@@ -77,5 +77,5 @@ const metro = isServerOnly
   : spawn('expo', ['start', '--port', APP_PORT, 'dev'], { env, stdio: 'inherit' });
 metro?.on('exit', () => server.commands.forEach((command) => command.kill()));
 
-await server.result.catch(() => (process.exitCode = 1));
+await server.result.catch(() => (process.exitCode = metro?.exitCode ?? 1));
 metro?.kill();

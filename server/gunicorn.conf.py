@@ -5,6 +5,8 @@ import gc
 # Do not enable preload_app: psycopg cooperates with gevent only if it is imported after patching.
 worker_class = "gevent"
 worker_connections = 2000
+# With the default of 2 s, a client often reuses a connection just as it is being closed.
+keepalive = 75
 # WebSockets never finish on their own, so a restart always waits for the whole timeout.
 graceful_timeout = 5
 # The default control socket is one path under $HOME, which every instance would share.

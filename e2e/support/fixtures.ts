@@ -12,8 +12,11 @@ export const test = baseTest.extend<{ owner: Owner }>({
 
 /** Opens the app at `path`, signed in with `token`. */
 export async function openApp(page: Page, { token }: { token: string }, path = '/') {
-  // Any file on the app's origin gives access to its storage without starting the app.
-  await page.goto('/favicon.ico');
+  // An empty page on the app's origin gives access to its storage without starting the app.
+  await page.route('/empty', (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
+    times: 1,
+  });
+  await page.goto('/empty');
   await page.evaluate((value) => localStorage.setItem('session-token', value), token);
   await page.goto(path);
 }

@@ -2,6 +2,7 @@
 
 import logging
 
+from flask import Response, request
 from flask_cors import CORS
 
 from dev import app_links, billing, fake_google, mailbox
@@ -29,3 +30,11 @@ app.register_blueprint(mailbox.blueprint)
 app.register_blueprint(fake_google.blueprint)
 # The browser preview is served from another origin. A phone needs no CORS.
 CORS(app, max_age=3600)
+
+
+@app.after_request
+def preserve_oauth_popup_opener(response: Response) -> Response:
+    """The browser preview runs OAuth in a popup, which the default policy would detach."""
+    if request.path.startswith(("/dev/", "/calendar/callback")):
+        response.headers["Cross-Origin-Opener-Policy"] = "unsafe-none"
+    return response
