@@ -6,7 +6,7 @@ from requests import RequestException
 
 from benchmarks.processes import SERVER_DIRECTORY
 from fault_check.faults import FAULTS
-from fault_check.scenario import Result, run_scenario
+from fault_check.scenario import ScenarioResult, run_scenario
 
 LOG_DIRECTORY = SERVER_DIRECTORY / ".state" / "fault-check"
 
@@ -31,7 +31,7 @@ def check_fault(name: str) -> bool:
     return not result.failures
 
 
-def format_result(name: str, result: Result) -> str:
+def format_result(name: str, result: ScenarioResult) -> str:
     summary = (
         f"{'FAIL' if result.failures else 'PASS'} {name}: {result.lead_count} leads,"
         f" slowest form post {result.max_form_latency_seconds:.2f} s,"

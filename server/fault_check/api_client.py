@@ -10,7 +10,7 @@ from typing import Any
 import requests
 
 REQUEST_TIMEOUT_SECONDS = 10
-# Together these outlast a fault.
+# Their product exceeds FAULT_DURATION_SECONDS.
 MAX_ATTEMPT_COUNT = 150
 RETRY_DELAY_SECONDS = 0.2
 

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from benchmarks.processes import wait_until
-from benchmarks.stack import Stack, StackOptions, run_stack
+from benchmarks.stack import Stack, run_stack
 from fault_check.api_client import ApiClient
 from fault_check.google_mock import GoogleMock, run_google_mock
 
@@ -38,7 +38,7 @@ def list_email_files(stack: Stack) -> list[Path]:
 def run_deployment() -> Iterator[Deployment]:
     with (
         run_google_mock() as google,
-        run_stack(StackOptions(extra_environment=google.build_environment())) as stack,
+        run_stack(**google.build_environment()) as stack,
     ):
         client = ApiClient(stack.base_url)
         credentials = {"email": OWNER_EMAIL, "password": "fault-check-password"}

@@ -43,13 +43,13 @@ def stop_redis(deployment: Deployment) -> None:
 
 
 def freeze_redis(deployment: Deployment) -> None:
-    with _freeze_process(deployment.stack.redis):
+    with _suspend_process(deployment.stack.redis):
         time.sleep(FAULT_DURATION_SECONDS)
 
 
 def flush_redis(deployment: Deployment) -> None:
-    """Freeze the worker first, so that the flush deletes a backlog of tasks."""
-    with _freeze_process(deployment.stack.worker):
+    """Suspend the worker first, so that the flush deletes a backlog of tasks."""
+    with _suspend_process(deployment.stack.worker):
         time.sleep(FAULT_DURATION_SECONDS)
         Redis.from_url(deployment.stack.redis_url).flushall()
 
@@ -113,7 +113,7 @@ def _stop_process(process: ManagedProcess) -> Iterator[None]:
 
 
 @contextmanager
-def _freeze_process(process: ManagedProcess) -> Iterator[None]:
+def _suspend_process(process: ManagedProcess) -> Iterator[None]:
     process.send_signal(signal.SIGSTOP)
     yield
     process.send_signal(signal.SIGCONT)
@@ -121,7 +121,7 @@ def _freeze_process(process: ManagedProcess) -> Iterator[None]:
 
 @contextmanager
 def _block_email_delivery(deployment: Deployment) -> Iterator[None]:
-    with _freeze_process(deployment.stack.smtp):
+    with _suspend_process(deployment.stack.smtp):
         wait_until(
             lambda: _fetch_count(deployment, COUNT_BLOCKED_DELIVERIES), "a task waits for SMTP"
         )

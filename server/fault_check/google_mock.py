@@ -63,7 +63,7 @@ class GoogleMock:
 
     @contextmanager
     def stall_responses(self) -> Iterator[None]:
-        """Apply each request but withhold its response, so that a retry meets its own write."""
+        """Apply each request but withhold its response, so that a retry repeats a stored write."""
         self.has_stalled_request = False
         self._is_responding.clear()
         try:

@@ -22,7 +22,7 @@ MAX_FORM_LATENCY_SECONDS = 1
 
 
 @dataclass(frozen=True)
-class Result:
+class ScenarioResult:
     lead_count: int
     unavailable_response_count: int
     max_form_latency_seconds: float
@@ -32,25 +32,25 @@ class Result:
     failures: list[str]
 
 
-def run_scenario(fault: Fault, log_directory: Path) -> Result:
+def run_scenario(fault: Fault, log_directory: Path) -> ScenarioResult:
     """Run `fault`, and copy the log of each process to `log_directory`."""
     with run_deployment() as deployment:
         try:
             with run_traffic(deployment) as traffic:
                 time.sleep(HEALTHY_TRAFFIC_SECONDS)
                 fault.inject(deployment)
-                repair_time = time.monotonic()
+                fault_end_time = time.monotonic()
                 time.sleep(HEALTHY_TRAFFIC_SECONDS)
-            return _collect_result(deployment, fault, traffic, repair_time)
+            return _collect_result(deployment, fault, traffic, fault_end_time)
         finally:
             _copy_logs(deployment, log_directory)
 
 
 def _collect_result(
-    deployment: Deployment, fault: Fault, traffic: TrafficLog, repair_time: float
-) -> Result:
+    deployment: Deployment, fault: Fault, traffic: TrafficLog, fault_end_time: float
+) -> ScenarioResult:
     failures = _wait_for_recovery(deployment, traffic)
-    recovery_seconds = time.monotonic() - repair_time
+    recovery_seconds = time.monotonic() - fault_end_time
     unavailable_response_count = deployment.client.status_counts[HTTPStatus.SERVICE_UNAVAILABLE]
     max_form_latency_seconds = max(traffic.form_latencies_seconds)
     if not fault.affects_database:
@@ -59,7 +59,7 @@ def _collect_result(
         if max_form_latency_seconds > MAX_FORM_LATENCY_SECONDS:
             failures.append(f"form latency above {MAX_FORM_LATENCY_SECONDS} s")
     copy_counts = count_email_copies(deployment, traffic.customers)
-    return Result(
+    return ScenarioResult(
         lead_count=len(traffic.customers),
         unavailable_response_count=unavailable_response_count,
         max_form_latency_seconds=max_form_latency_seconds,

@@ -43,7 +43,7 @@ def run_traffic(deployment: Deployment) -> Iterator[TrafficLog]:
     """Send traffic until the block ends. An unexpected response raises on exit."""
     log, is_stopped = TrafficLog(), Event()
 
-    def send_customers(thread_index: int) -> None:
+    def send_customer_requests(thread_index: int) -> None:
         # Every thread requests the same slots, so each slot is contended.
         for slot_index in range(MAX_CUSTOMERS_PER_THREAD):
             email = f"customer-{thread_index}-{slot_index}@example.com"
@@ -53,7 +53,7 @@ def run_traffic(deployment: Deployment) -> Iterator[TrafficLog]:
                 return
 
     with ThreadPoolExecutor(THREAD_COUNT) as executor:
-        futures = [executor.submit(send_customers, index) for index in range(THREAD_COUNT)]
+        futures = [executor.submit(send_customer_requests, index) for index in range(THREAD_COUNT)]
         try:
             yield log
         finally:

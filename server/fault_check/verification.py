@@ -35,7 +35,7 @@ def find_write_failures(deployment: Deployment, customers: Sequence[Customer]) -
             actual=(booking["id"] for booking in client.list_items("/bookings")),
         ),
         *_compare_values(
-            "sold slots",
+            "booked slots",
             expected={customer.slot_index for customer in customers},
             actual=(customer.slot_index for customer in booked_customers),
         ),

@@ -6,8 +6,8 @@ from pydantic_core import from_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 from werkzeug.utils import find_modules, import_string
 
-from porchlight.api.common.error_handlers import register_error_handlers
 from porchlight.api.common.openapi import print_openapi_document
+from porchlight.error_handlers import register_error_handlers
 from porchlight.extensions import compress, limiter, migrate, sock
 from porchlight.integrations.events import create_event_client
 from porchlight.integrations.redis_dispatch import REDIS_TIMEOUT_SECONDS

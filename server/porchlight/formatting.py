@@ -33,6 +33,6 @@ def format_duration(duration_minutes: int) -> str:
 
 @cache
 def format_timezone_name(timezone: str) -> str:
-    """Return the everyday name of an IANA key, such as "Eastern Time"."""
+    """Return the display name of an IANA key, such as "Eastern Time"."""
     name = get_timezone_name(ZoneInfo(timezone), locale="en_US")
     return timezone.removeprefix("Etc/") if name.startswith("Unknown Region") else name

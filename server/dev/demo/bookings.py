@@ -1,7 +1,7 @@
 from datetime import timedelta
 from typing import NamedTuple
 
-from porchlight.clock import get_current_time
+from porchlight.clock import get_current_date
 from porchlight.intervals import convert_local_time
 from porchlight.models import Booking, Lead, db
 
@@ -34,7 +34,7 @@ def add_bookings(leads: dict[str, Lead]) -> None:
     for demo_booking in DEMO_BOOKINGS:
         lead = leads[demo_booking.lead_name]
         zone = lead.business.zone_info
-        day = get_current_time().astimezone(zone).date() + timedelta(days=demo_booking.day_offset)
+        day = get_current_date(zone) + timedelta(days=demo_booking.day_offset)
         start = convert_local_time(day, demo_booking.local_time, zone)
         end = start + timedelta(minutes=demo_booking.duration_minutes)
         db.session.add(

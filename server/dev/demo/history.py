@@ -1,4 +1,4 @@
-"""Three months of closed leads, which give Insights something to show."""
+"""Three months of closed leads, which populate Insights."""
 
 from datetime import timedelta
 from itertools import product

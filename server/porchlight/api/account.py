@@ -1,11 +1,8 @@
 from flask import Blueprint
 
-from porchlight.api.common.auth_rate_limits import (
-    limit_credential_changes_per_user,
-    limit_links_per_user,
-)
 from porchlight.api.common.authentication import get_current_session
 from porchlight.api.common.endpoint import define_endpoint
+from porchlight.extensions import limiter
 from porchlight.operations.accounts import account, account_deletion
 from porchlight.schemas.account import (
     AccountResponse,
@@ -15,6 +12,16 @@ from porchlight.schemas.account import (
 )
 
 blueprint = Blueprint("account", __name__)
+
+
+def _get_user_key() -> str:
+    return str(get_current_session().user_id)
+
+
+limit_links_per_user = limiter.limit("5 per 10 minutes", key_func=_get_user_key)
+limit_credential_changes_per_user = limiter.shared_limit(
+    "10 per 10 minutes", scope="credential_changes", key_func=_get_user_key
+)
 
 
 @blueprint.get("/me")

@@ -5,22 +5,20 @@ from flask import Blueprint, Response, send_file
 
 from porchlight.api.common.authentication import get_current_member
 from porchlight.api.common.endpoint import define_file_endpoint
-from porchlight.models.attachment import IMAGE_CONTENT_TYPES
+from porchlight.models.attachment import BINARY_CONTENT_TYPE, IMAGE_CONTENT_TYPES
 from porchlight.operations.messages.attachments import get_visible_attachment
-
-GENERIC_CONTENT_TYPE = "application/octet-stream"
 
 blueprint = Blueprint("attachments", __name__)
 
 
 @blueprint.get("/attachments/<uuid:attachment_id>")
-@define_file_endpoint(GENERIC_CONTENT_TYPE, *IMAGE_CONTENT_TYPES)
+@define_file_endpoint(BINARY_CONTENT_TYPE, *IMAGE_CONTENT_TYPES)
 def download_attachment(attachment_id: UUID) -> Response:
     """Download an attachment. Only an image keeps its type, so HTML and SVG never run."""
     attachment = get_visible_attachment(get_current_member(), attachment_id)
     response = send_file(
         BytesIO(attachment.content.data),
-        mimetype=attachment.content_type if attachment.is_image else GENERIC_CONTENT_TYPE,
+        mimetype=attachment.content_type if attachment.is_image else BINARY_CONTENT_TYPE,
         as_attachment=True,
         download_name=attachment.filename,
         conditional=False,

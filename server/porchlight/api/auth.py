@@ -2,11 +2,6 @@ from http import HTTPStatus
 
 from flask import Blueprint
 
-from porchlight.api.common.auth_rate_limits import (
-    limit_links_per_email,
-    limit_logins_per_email,
-    limit_requests_per_ip,
-)
 from porchlight.api.common.authentication import (
     get_bearer_token,
     get_current_session,
@@ -14,6 +9,11 @@ from porchlight.api.common.authentication import (
 )
 from porchlight.api.common.endpoint import define_endpoint
 from porchlight.operations.accounts import auth
+from porchlight.rate_limits import (
+    limit_links_per_email,
+    limit_logins_per_email,
+    limit_requests_per_ip,
+)
 from porchlight.schemas.auth import (
     EmailTokenRequest,
     LoginRequest,

@@ -3,9 +3,9 @@ import secrets
 from flask import Blueprint, request
 
 from porchlight.api.common.endpoint import define_endpoint
-from porchlight.api.common.request_body import read_request_body
 from porchlight.errors import UnauthenticatedError
 from porchlight.operations.messages import inbound_email
+from porchlight.request_body import read_request_body
 from porchlight.schemas.inbound_email import InboundEmailQuery, InboundEmailResponse
 from porchlight.services import get_services
 from porchlight.settings import get_settings

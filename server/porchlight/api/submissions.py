@@ -7,8 +7,8 @@ from porchlight.errors import InvalidFieldsError
 from porchlight.operations.form.answers import find_answer_errors
 from porchlight.operations.form.public_business import get_business_by_slug
 from porchlight.operations.form.submissions import Submission, submit_quote_request
-from porchlight.pages.common.form_limits import create_submission_limit
 from porchlight.pages.common.form_post import handle_form_post
+from porchlight.rate_limits import create_submission_limit
 from porchlight.schemas.submissions import SubmissionRequest, SubmissionResponse
 from porchlight.services import get_services
 

@@ -37,14 +37,14 @@ def _convert_to_jpeg(data: bytes) -> bytes | None:
                 return None
             image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
             output = BytesIO()
-            _copy_upright(image).save(output, "JPEG", quality=JPEG_QUALITY)
+            _copy_oriented_pixels(image).save(output, "JPEG", quality=JPEG_QUALITY)
             return output.getvalue()
     # Corrupt input raises OSError, ValueError, IndexError, struct.error and others.
     except Exception:
         return None
 
 
-def _copy_upright(image: Image.Image) -> Image.Image:
+def _copy_oriented_pixels(image: Image.Image) -> Image.Image:
     """Copy the pixels to a white canvas, which drops transparency and all metadata."""
     pixels = image.convert("RGBA")
     canvas = Image.new("RGB", image.size, "white")

@@ -13,7 +13,7 @@ BYTE_ORDER_MARK = "\ufeff"
 CONVERTIBLE_TEXT = re.compile(r"(?![1-9]\d{0,5}$)\d[\d.,/eE-]+")
 
 
-def protect_text(text: str | None) -> str:
+def escape_convertible_text(text: str | None) -> str:
     """Prefix an apostrophe to `text` if a spreadsheet would read it as a number or a date."""
     if text and CONVERTIBLE_TEXT.fullmatch(text):
         return f"'{text}"

@@ -33,7 +33,7 @@ class TaskName(StrEnum):
     PURGE_OLD_NOTIFICATIONS = auto()
 
 
-NIGHTLY = crontab(hour=3, minute=0)
+NIGHTLY_SCHEDULE = crontab(hour=3, minute=0)
 PERIODIC_TASKS: dict[TaskName, timedelta | crontab] = {
     TaskName.ENQUEUE_PENDING_EMAILS: timedelta(seconds=15),
     TaskName.ENQUEUE_PENDING_CALENDAR_SYNCS: timedelta(seconds=15),
@@ -43,10 +43,10 @@ PERIODIC_TASKS: dict[TaskName, timedelta | crontab] = {
     TaskName.SEND_UNREAD_REPLY_EMAILS: timedelta(minutes=1),
     TaskName.SEND_BOOKING_REMINDERS: timedelta(minutes=1),
     TaskName.REFRESH_SUBSCRIPTIONS: timedelta(minutes=15),
-    TaskName.PURGE_DELETED_LEADS: NIGHTLY,
-    TaskName.PURGE_EXPIRED_TOKENS: NIGHTLY,
-    TaskName.PURGE_EXPIRED_LINKS: NIGHTLY,
-    TaskName.PURGE_OLD_NOTIFICATIONS: NIGHTLY,
+    TaskName.PURGE_DELETED_LEADS: NIGHTLY_SCHEDULE,
+    TaskName.PURGE_EXPIRED_TOKENS: NIGHTLY_SCHEDULE,
+    TaskName.PURGE_EXPIRED_LINKS: NIGHTLY_SCHEDULE,
+    TaskName.PURGE_OLD_NOTIFICATIONS: NIGHTLY_SCHEDULE,
 }
 # These yield to all other tasks, so that a backlog during a Google outage does not delay email.
 GOOGLE_TASKS = (

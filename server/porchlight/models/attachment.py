@@ -5,6 +5,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from porchlight.models.base import Base, LeadId, PrimaryKey
 
+BINARY_CONTENT_TYPE = "application/octet-stream"
 IMAGE_CONTENT_TYPES = {"image/gif", "image/jpeg", "image/png", "image/webp"}
 
 

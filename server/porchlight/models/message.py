@@ -63,5 +63,5 @@ class Message(Base):
 
     @property
     def preview(self) -> str:
-        """One line that stands for the message in the inbox and in notifications."""
+        """A one-line summary of `body`, for the inbox and for notifications."""
         return " ".join(self.body.split())[:MAX_PREVIEW_LENGTH] or "Sent an attachment"

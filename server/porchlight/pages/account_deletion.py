@@ -4,10 +4,10 @@ from flask import Blueprint, render_template, request
 from flask.typing import ResponseReturnValue
 from pydantic import ValidationError
 
-from porchlight.api.common.auth_rate_limits import limit_links_per_email, limit_requests_per_ip
 from porchlight.errors import InvalidFieldsError
 from porchlight.operations.accounts import account_deletion
 from porchlight.operations.accounts.email_tokens import InvalidLinkError
+from porchlight.rate_limits import limit_links_per_email, limit_requests_per_ip
 from porchlight.schemas.auth import EmailAddressRequest
 from porchlight.schemas.field_errors import format_field_errors
 

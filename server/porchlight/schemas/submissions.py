@@ -17,15 +17,23 @@ from porchlight.schemas.field_types import (
 from porchlight.schemas.form import MAX_FIELD_COUNT
 
 CAMPAIGN_PARAMETERS = (
-    *("utm_source", "utm_medium", "utm_campaign", "utm_term", "utm_content"),
-    *("gclid", "gbraid", "wbraid", "fbclid", "msclkid"),
+    "utm_source",
+    "utm_medium",
+    "utm_campaign",
+    "utm_term",
+    "utm_content",
+    "gclid",
+    "gbraid",
+    "wbraid",
+    "fbclid",
+    "msclkid",
 )
 MAX_CAMPAIGN_VALUE_LENGTH = 500
 MISSING_CONTACT_MESSAGE = "Add an email or a phone number."
 
 
 def extract_campaign(parameters: object) -> dict[str, str]:
-    """Return the usable campaign parameters. It never raises, so no value can cost a lead."""
+    """Return the usable campaign parameters. An invalid one must not reject the submission."""
     if not isinstance(parameters, Mapping):
         return {}
     values = {name: normalize_single_line(parameters.get(name)) for name in CAMPAIGN_PARAMETERS}

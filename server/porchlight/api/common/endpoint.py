@@ -15,8 +15,8 @@ from porchlight.api.common.openapi import (
     ResponseSpec,
     spec_tree,
 )
-from porchlight.api.common.request_body import require_json_body
 from porchlight.errors import InvalidFieldsError
+from porchlight.request_body import require_json_body
 from porchlight.schemas.field_errors import format_field_errors
 
 TypedView = Callable[..., BaseModel | None]

@@ -36,7 +36,7 @@ if TYPE_CHECKING:
 CALENDAR_ID = "primary"
 MISSING_EVENT_STATUSES = (HTTPStatus.NOT_FOUND, HTTPStatus.GONE)
 MAX_PAGE_SIZE = 2500
-# Leaves out titles and descriptions, which busy times do not need.
+# Excludes titles and descriptions, which busy times do not need.
 BUSY_TIME_FIELDS = (
     "nextPageToken,"
     "items(id,start,end,transparency,extendedProperties/private,attendees(self,responseStatus))"

@@ -14,11 +14,11 @@ MAX_ATTRIBUTION_LINE_COUNT = 3
 MIN_WRAP_WIDTH = 70
 
 ADDRESS = re.compile(r"[\w.+='-]{1,64}@[\w.-]+")
-# Every email to a customer is from such an address, so it marks our email in any language.
+# Every email to a customer is from such an address, so it identifies one in any language.
 REPLY_ADDRESS = re.compile(r"reply\+[0-9a-f]{32}@[\w.-]{1,255}")
 DATE = re.compile(r"(?<!\d)(19|20)\d\d(?!\d)|\d{1,2}[./-]\d{1,2}[./-]\d\d")
 CLOCK_TIME = re.compile(r"\d:\d\d|kl[.o]? \d")
-WORDING = re.compile(
+ATTRIBUTION_PATTERN = re.compile(
     r"(wrote|schrieb|écrit|escribió|escreveu|scritto|schreef|geschreven|skrev|kirjoitti|napisał"
     r"|pisze|napsal|írta|scris|yazd|написа|пише|έγραψε|viết|menulis|写道|寫道|작성|のメール)"
     r".{0,100}([:\uff1a]|--)$"
@@ -72,7 +72,7 @@ def _split_joined_header(line: str) -> str:
 
 def _is_attribution(lines: Sequence[str]) -> bool:
     text = INVISIBLE_CHARACTERS.sub("", " ".join(lines)).strip()
-    if not all(lines) or len(text) > MAX_ATTRIBUTION_LENGTH or not WORDING.search(text):
+    if not all(lines) or len(text) > MAX_ATTRIBUTION_LENGTH or not ATTRIBUTION_PATTERN.search(text):
         return False
     if not all(_is_wrapped(line, next_line) for line, next_line in pairwise(lines)):
         return False

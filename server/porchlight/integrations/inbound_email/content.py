@@ -16,12 +16,11 @@ from porchlight.integrations.inbound_email.mime import (
     get_payload_bytes,
     list_subparts,
 )
-from porchlight.models.attachment import IMAGE_CONTENT_TYPES
+from porchlight.models.attachment import BINARY_CONTENT_TYPE, IMAGE_CONTENT_TYPES
 
 MAX_TEXT_LENGTH = 100_000
 # File systems allow 255 bytes, and a character takes up to four.
 MAX_FILENAME_LENGTH = 60
-BINARY_CONTENT_TYPE = "application/octet-stream"
 UNSAFE_FILENAME_CHARACTERS = re.compile(r'[/\\:*?"<>|%#\u202a-\u202e\u2066-\u2069]')
 # What Apple Mail and Outlook leave in the text where an image was.
 IMAGE_PLACEHOLDER = re.compile(r"\ufffc|\[cid:[^\[\]\s]+\]")
@@ -113,5 +112,5 @@ def _build_file(filename: str, declared_type: str, data: bytes) -> AttachedFile:
             return AttachedFile(
                 f"{PurePath(filename).stem}.jpg", "image/jpeg", normalize_image(data)
             )
-    is_mislabelled = declared_type in IMAGE_CONTENT_TYPES
-    return AttachedFile(filename, BINARY_CONTENT_TYPE if is_mislabelled else declared_type, data)
+    is_mislabeled = declared_type in IMAGE_CONTENT_TYPES
+    return AttachedFile(filename, BINARY_CONTENT_TYPE if is_mislabeled else declared_type, data)

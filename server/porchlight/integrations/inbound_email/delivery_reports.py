@@ -1,4 +1,4 @@
-"""Recognizes the reports that mail servers send about our emails."""
+"""Recognizes the reports that mail servers send about outgoing emails."""
 
 import re
 from dataclasses import dataclass
@@ -30,7 +30,7 @@ def parse_delivery_report(message: Message) -> DeliveryReport | None:
     text = _join_text_parts(message)
     status_codes = STATUS_CODE.findall(" ".join([*_collect_header(message, "Status"), text]))
     return DeliveryReport(
-        is_failure=_reports_failure(message),
+        is_failure=_is_failure_report(message),
         status_code=status_codes[0] if status_codes else "",
         # A report replies to the original email, attaches it, or copies its headers as text.
         message_ids={
@@ -41,7 +41,7 @@ def parse_delivery_report(message: Message) -> DeliveryReport | None:
     )
 
 
-def _reports_failure(message: Message) -> bool:
+def _is_failure_report(message: Message) -> bool:
     if actions := _collect_header(message, "Action"):
         return any(action.lower().startswith("fail") for action in actions)
     return _is_from_mail_server(message) and not DELAY_SUBJECT.search(message.get("Subject", ""))

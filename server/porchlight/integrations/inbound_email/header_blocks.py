@@ -19,7 +19,7 @@ MAX_LINE_LENGTH = 300
 # A blank line ends a block that has this many fields. In a shorter one it is double spacing.
 COMPLETE_FIELD_COUNT = 3
 HEADER_LINE = re.compile(r"\*?(?P<label>[^\d:\uff1a*]{1,20})\*?[:\uff1a](?P<value>.*)")
-# The "from" line of our own email, also in a language that LABELS_BY_FIELD lacks.
+# The "from" line of an outgoing email, also in a language that LABELS_BY_FIELD lacks.
 BUSINESS_SENDER_LINE = re.compile(
     rf"[^\d:]{{1,20}}:[^:]{{1,200}}(mailto:)?{REPLY_ADDRESS.pattern}[>\]]+"
 )
@@ -62,14 +62,14 @@ def _is_header_block(values: dict[str, str]) -> bool:
     if "from" not in values or {"sent", "date"} <= values.keys():
         return False
     has_address = "@" in values["from"]
-    evidence = [
+    criteria = [
         has_address,
         has_address and len(values) >= COMPLETE_FIELD_COUNT,
         has_date(values.get("sent") or values.get("date", "")),
         CLOCK_TIME.search(values.get("sent", "")) is not None,
         "subject" in values,
     ]
-    return sum(evidence) >= 2 and has_time_or_address(list(values.values()))
+    return sum(criteria) >= 2 and has_time_or_address(list(values.values()))
 
 
 def _read_block(lines: Sequence[str]) -> dict[str, str]:

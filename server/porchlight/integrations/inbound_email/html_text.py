@@ -57,11 +57,7 @@ def _prefix_quotes(text: str, quote_spans: list[tuple[int, int]]) -> str:
     for start, end in sorted(quote_spans, key=lambda span: (span[0], -span[1])):
         is_nested = start < position
         if not is_nested:
-            segments += [
-                text[position:start],
-                "\n> ",
-                text[start:end].strip().replace("\n", "\n> "),
-            ]
-            segments.append("\n")
+            quote = text[start:end].strip().replace("\n", "\n> ")
+            segments += [text[position:start], f"\n> {quote}\n"]
             position = end
     return "".join([*segments, text[position:]])

@@ -1,7 +1,7 @@
 """Separates what a customer wrote from the history that their mail client quoted.
 
-When in doubt, text is kept: showing some history costs less than hiding the customer's words.
-That is why quotequail only classifies single lines here. Given a whole email, it also drops a
+Ambiguous text is kept, because a false positive would hide part of the customer's reply.
+quotequail therefore classifies only single lines here. Given a whole email, it also drops a
 customer's own "Label: value" lines.
 """
 
@@ -59,10 +59,10 @@ def remove_quoted_history(text: str) -> str:
 
 def _find_unprefixed_history(lines: list[str]) -> int:
     """Return the index at which history without `>` prefixes starts, or else `len(lines)`."""
-    # If our email is quoted, a header above it belongs to something that the customer pasted.
-    is_our_email_quoted = _has_reply_address(lines)
+    # If the outgoing email is quoted, a header above it belongs to text that the customer pasted.
+    is_outgoing_email_quoted = _has_reply_address(lines)
     for index, header in _iterate_history_headers(lines):
-        if _has_reply_address(header) or not is_our_email_quoted:
+        if _has_reply_address(header) or not is_outgoing_email_quoted:
             return _skip_separators_above(lines, index)
     return len(lines)
 

@@ -14,11 +14,11 @@ from porchlight.operations.accounts.sessions import revoke_sessions
 from porchlight.operations.accounts.users import lock_user
 from porchlight.operations.staff.member_removal import deactivate_member
 
-CONFIRMATION_WORD = "DELETE"
+CONFIRMATION_TEXT = "DELETE"
 
 
 def delete_account(user: User, confirmation: str) -> None:
-    """Delete `user`. An owner's business is deleted too, if `confirmation` is CONFIRMATION_WORD."""
+    """Delete `user`. An owner's business is deleted too, if `confirmation` is CONFIRMATION_TEXT."""
     lock_user(user)
     member = user.member
     if member is not None and member.is_owner:
@@ -49,8 +49,8 @@ def get_user_by_deletion_token(token: str) -> User:
 
 
 def _require_confirmation(confirmation: str) -> None:
-    if confirmation.upper() != CONFIRMATION_WORD:
-        raise InvalidFieldsError({"confirmation": f"Type {CONFIRMATION_WORD} to confirm."})
+    if confirmation.upper() != CONFIRMATION_TEXT:
+        raise InvalidFieldsError({"confirmation": f"Type {CONFIRMATION_TEXT} to confirm."})
 
 
 def _delete_business(business: Business) -> None:

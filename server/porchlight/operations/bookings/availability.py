@@ -10,6 +10,7 @@ from porchlight.models import Member, MemberStatus
 from porchlight.operations.bookings.blocked_time import load_blocked_time
 from porchlight.operations.calendar.busy_times import get_busy_intervals
 from porchlight.operations.common.pagination import Page
+from porchlight.operations.common.permissions import require_bookable_member
 from porchlight.operations.common.visibility import get_visible_member
 from porchlight.schemas.slots import SlotQuery
 from porchlight.slots import compute_slots
@@ -69,9 +70,8 @@ def require_availability(
     allow_outside_hours: bool,
     exclude_booking_id: UUID | None = None,
 ) -> None:
-    """Refuse an unavailable `interval`. `allow_outside_hours` waives all but a direct overlap."""
-    if member.status is not MemberStatus.ACTIVE:
-        raise InvalidFieldsError({"memberId": "Choose someone who is on the team."})
+    """Refuse an unavailable `interval`. `allow_outside_hours` checks only for an overlap."""
+    require_bookable_member(member)
     buffer_minutes = 0 if allow_outside_hours else member.business.buffer_minutes
     blocked_time = load_blocked_time(member, interval, buffer_minutes, exclude_booking_id)
     if blocked_time.bookings:

@@ -77,7 +77,7 @@ def move_booking(
     allow_outside_hours: bool = False,
     should_email_customer: bool = True,
 ) -> None:
-    """Give a scheduled `booking` to `member` at `interval`. Repeating the call has no effect."""
+    """Move a scheduled `booking` to `member` at `interval`. Repeating the call has no effect."""
     previous_member, is_time_changed = booking.member, interval != booking.interval
     if member is previous_member and not is_time_changed:
         return

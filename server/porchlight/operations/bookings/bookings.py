@@ -1,4 +1,4 @@
-"""What a signed-in member can do with bookings."""
+"""The booking operations of an authenticated member."""
 
 from uuid import UUID
 

@@ -8,8 +8,7 @@ from porchlight.models import Member, TimeOff, db
 from porchlight.operations.common.live_events import publish_account_updated
 from porchlight.operations.common.pagination import Page, fetch_page
 from porchlight.operations.common.permissions import require_write_access
-from porchlight.operations.common.visibility import get_visible_member
-from porchlight.operations.staff.members import lock_visible_member
+from porchlight.operations.common.visibility import get_visible_member, lock_visible_member
 from porchlight.schemas.base import PageQuery
 from porchlight.schemas.time_off import TimeOffRequest
 

@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import Select, select, update
 
-from porchlight.clock import get_current_time
+from porchlight.clock import get_current_date, get_current_time
 from porchlight.integrations.google_calendar.interface import (
     CalendarClient,
     CalendarError,
@@ -92,7 +92,7 @@ def _select_due_connections() -> Select[CalendarConnection]:
 
 
 def _get_lookahead_interval(zone: ZoneInfo) -> Interval:
-    today = get_current_time().astimezone(zone).date()
+    today = get_current_date(zone)
     return convert_date_range(today, today + LOOKAHEAD_PERIOD, zone)
 
 

@@ -1,5 +1,5 @@
-from porchlight.errors import ForbiddenError, ProRequiredError
-from porchlight.models import Business, Member, Plan
+from porchlight.errors import ForbiddenError, InvalidFieldsError, ProRequiredError
+from porchlight.models import Business, Member, MemberStatus, Plan
 
 
 def require_owner(member: Member) -> None:
@@ -17,3 +17,8 @@ def require_write_access(member: Member) -> None:
         raise ProRequiredError(
             "Pro has ended, so staff can't make changes. Ask the owner to renew."
         )
+
+
+def require_bookable_member(member: Member) -> None:
+    if member.status is not MemberStatus.ACTIVE:
+        raise InvalidFieldsError({"memberId": "Choose someone who is on the team."})

@@ -1,4 +1,4 @@
-"""Chooses which member is told about a lead."""
+"""Selects the member who receives the notifications about a lead."""
 
 from porchlight.integrations.push import PushService
 from porchlight.models import Lead, Member, Notification, NotificationKind

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Select, and_, bindparam, select
 from sqlalchemy.orm import joinedload, undefer
 
 from porchlight.errors import NotFoundError
-from porchlight.models import Booking, Lead, Member, Role, db
+from porchlight.models import Booking, Lead, Member, MemberStatus, Role, db
 from porchlight.operations.common.row_locks import add_row_lock
 
 OWNER_QUERY = (
@@ -55,6 +55,18 @@ def get_visible_member(member: Member, member_id: UUID, *, for_update: bool = Fa
     if visible_member is None:
         raise NotFoundError("This team member is no longer available.")
     return visible_member
+
+
+def lock_visible_member(actor: Member, member_id: UUID) -> Member:
+    """Lock and return an active or invited member whom `actor` can see."""
+    member = db.session.scalar(
+        select_visible_members(actor)
+        .where(Member.id == member_id, Member.status != MemberStatus.REMOVED)
+        .with_for_update(key_share=True)
+    )
+    if member is None:
+        raise NotFoundError("This team member is no longer available.")
+    return member
 
 
 def select_visible_bookings(member: Member) -> Select[Booking]:

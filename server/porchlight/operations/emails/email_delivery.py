@@ -36,7 +36,7 @@ def send_email(push: PushService, outgoing_email_id: UUID) -> None:
     """Attempt one delivery, unless the email is already sent, being sent or not yet due.
 
     Older emails about the same lead are attempted first, due or not, so that after an outage a
-    cancellation does not overtake its confirmation.
+    cancellation is not sent before its confirmation.
     """
     statement = _select_due_emails().where(OutgoingEmail.id == outgoing_email_id)
     for older_email_id in _list_older_email_ids(statement):

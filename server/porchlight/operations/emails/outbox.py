@@ -63,7 +63,7 @@ def queue_member_email(
 ) -> None:
     """Email `member` about `lead`, with a button that opens it.
 
-    An unverified address may be a stranger's, so it receives `anonymous_subject` and no details.
+    An unverified address may be a third party's, so it receives only `anonymous_subject`.
     """
     if not member.is_email_verified:
         subject, reply_to = anonymous_subject, None

@@ -1,4 +1,4 @@
-"""Tells the owner and the customer that a quote request has arrived."""
+"""Notifies the owner of a new lead, and acknowledges it to the customer."""
 
 from datetime import timedelta
 

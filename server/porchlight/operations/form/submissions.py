@@ -41,7 +41,7 @@ class Submission:
     photos: Sequence[bytes] = ()
 
 
-class Outcome(Enum):
+class SubmissionOutcome(Enum):
     CREATED = auto()
     REPEATED = auto()
     DISCARDED = auto()
@@ -49,16 +49,16 @@ class Outcome(Enum):
 
 def submit_quote_request(
     push: PushService, submission: Submission, rate_limit: AbstractContextManager[None]
-) -> tuple[Lead, Outcome]:
+) -> tuple[Lead, SubmissionOutcome]:
     """Create the lead inside `rate_limit`, so that only an accepted submission is counted.
 
-    The lead that is returned with Outcome.DISCARDED is not stored.
+    The lead returned with SubmissionOutcome.DISCARDED is not stored.
     """
     lead = _build_lead(submission)
     if submission.content.honeypot:
-        return lead, Outcome.DISCARDED
+        return lead, SubmissionOutcome.DISCARDED
     if original_lead := _find_original_lead(lead):
-        return original_lead, Outcome.REPEATED
+        return original_lead, SubmissionOutcome.REPEATED
 
     with rate_limit:
         lead.assignee = _get_owner_with_business_lock(submission.business)
@@ -70,7 +70,7 @@ def submit_quote_request(
         add_request_photos(lead, submission.photos)
         notify_new_lead(push, lead)
         db.session.commit()
-    return lead, Outcome.CREATED
+    return lead, SubmissionOutcome.CREATED
 
 
 def _build_lead(submission: Submission) -> Lead:

@@ -1,4 +1,4 @@
-"""Changes who holds a lead. No function here commits."""
+"""Changes a lead's assignee. No function here commits."""
 
 from sqlalchemy import update
 
@@ -14,7 +14,7 @@ from porchlight.operations.leads.lead_details import list_lead_details
 
 
 def assign_lead(push: PushService, lead: Lead, assignee: Member, actor: Member) -> None:
-    """Give `lead`, whose row the caller has locked, and its open reminder to `assignee`."""
+    """Assign `lead`, whose row the caller has locked, and its open reminder to `assignee`."""
     previous_assignee_id = lead.assignee_id
     if assignee.id == previous_assignee_id:
         return
@@ -32,7 +32,7 @@ def assign_lead(push: PushService, lead: Lead, assignee: Member, actor: Member) 
 
 
 def reassign_leads_to_owner(member: Member) -> None:
-    """Give every lead of `member`, deleted ones included, and its open reminder to the owner."""
+    """Assign all leads of `member`, even deleted ones, and their open reminders to the owner."""
     owner = get_owner(member.business_id)
     db.session.execute(
         update(Lead).where(Lead.assignee_id == member.id).values(assignee_id=owner.id)

@@ -1,4 +1,4 @@
-"""Figures about the leads that arrived in a period. Spam and deleted leads are left out."""
+"""Statistics of the leads that were created in a period, excluding spam and deleted leads."""
 
 from collections.abc import Sequence
 from datetime import date, datetime, time, timedelta
@@ -7,7 +7,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, RowMapping, Subquery, case, func, select
 from sqlalchemy.dialects.postgresql import array
 
-from porchlight.clock import get_current_time
+from porchlight.clock import get_current_date
 from porchlight.models import ArchiveReason, Booking, BookingStatus, Lead, Member, Stage, db
 from porchlight.operations.common.permissions import require_owner
 from porchlight.operations.common.visibility import build_lead_visibility
@@ -20,9 +20,9 @@ MAX_GROUP_COUNT = 100
 def compute_insights(member: Member, day_count: int) -> InsightsResponse:
     """Summarize the last `day_count` calendar days in the business's time zone, today included."""
     require_owner(member)
-    today = get_current_time().astimezone(member.business.zone_info).date()
+    today = get_current_date(member.business.zone_info)
     dates = [today - timedelta(days=offset) for offset in reversed(range(day_count))]
-    leads = _select_lead_facts(member, dates)
+    leads = _build_lead_subquery(member, dates)
 
     totals = (
         db.session.execute(
@@ -51,7 +51,7 @@ def compute_insights(member: Member, day_count: int) -> InsightsResponse:
     )
 
 
-def _select_lead_facts(member: Member, dates: list[date]) -> Subquery:
+def _build_lead_subquery(member: Member, dates: list[date]) -> Subquery:
     # Python computes the day boundaries, because PostgreSQL may not know every zone name.
     day_starts = [datetime.combine(day, time.min, member.business.zone_info) for day in dates]
     has_booking = (

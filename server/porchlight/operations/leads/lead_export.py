@@ -1,4 +1,4 @@
-"""Streams every lead of a business as CSV, with one column for each question ever asked."""
+"""Streams every lead of a business as CSV, with one column for each distinct answer label."""
 
 from collections.abc import Iterator, Sequence
 from zoneinfo import ZoneInfo
@@ -6,7 +6,11 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import JSONB
 
-from porchlight.integrations.spreadsheet import BYTE_ORDER_MARK, format_csv_rows, protect_text
+from porchlight.integrations.spreadsheet import (
+    BYTE_ORDER_MARK,
+    escape_convertible_text,
+    format_csv_rows,
+)
 from porchlight.models import Lead, LeadSource, Member, Stage, db
 from porchlight.operations.common.permissions import require_owner
 from porchlight.operations.common.visibility import build_lead_visibility, select_visible_leads
@@ -14,6 +18,7 @@ from porchlight.schemas.submissions import CAMPAIGN_PARAMETERS
 
 BATCH_SIZE = 500
 FIXED_HEADERS = [
+    "Received",
     "Name",
     "Email",
     "Phone",
@@ -45,7 +50,7 @@ def export_leads(member: Member) -> Iterator[str]:
 
 
 def _list_answer_labels(member: Member) -> Sequence[str]:
-    """Leave out the answer that filled `Lead.address`, which has a fixed column."""
+    """Exclude the answer that filled `Lead.address`, which has a fixed column."""
     answer = func.jsonb_array_elements(Lead.answers, type_=JSONB).column_valued(
         joins_implicitly=True
     )
@@ -63,7 +68,7 @@ def _list_answer_labels(member: Member) -> Sequence[str]:
 def _generate_csv_chunks(
     member: Member, zone: ZoneInfo, answer_labels: Sequence[str]
 ) -> Iterator[str]:
-    headers = ["Received", *FIXED_HEADERS, *map(protect_text, answer_labels), *CAMPAIGN_PARAMETERS]
+    headers = [*FIXED_HEADERS, *map(escape_convertible_text, answer_labels), *CAMPAIGN_PARAMETERS]
     yield BYTE_ORDER_MARK + format_csv_rows([headers])
 
     statement = select_visible_leads(member).order_by(Lead.created_at.desc(), Lead.id.desc())
@@ -86,7 +91,7 @@ def _build_row(lead: Lead, zone: ZoneInfo, answer_labels: Sequence[str]) -> list
         *((lead.utm or {}).get(key) for key in CAMPAIGN_PARAMETERS),
     ]
     received_at = lead.created_at.astimezone(zone)
-    return [f"{received_at:%Y-%m-%d %H:%M}", *map(protect_text, text_cells)]
+    return [f"{received_at:%Y-%m-%d %H:%M}", *map(escape_convertible_text, text_cells)]
 
 
 def _join_answers(lead: Lead, label: str) -> str:

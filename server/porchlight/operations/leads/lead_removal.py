@@ -67,8 +67,8 @@ def restore_lead(member: Member, lead_id: UUID) -> Lead:
 
 def purge_deleted_leads() -> None:
     """Delete the leads past `DELETED_LEAD_RETENTION`. Foreign keys cascade to their rows."""
-    cutoff = get_current_time() - DELETED_LEAD_RETENTION
-    db.session.execute(delete(Lead).where(Lead.deleted_at <= cutoff))
+    cutoff_time = get_current_time() - DELETED_LEAD_RETENTION
+    db.session.execute(delete(Lead).where(Lead.deleted_at <= cutoff_time))
     db.session.commit()
 
 

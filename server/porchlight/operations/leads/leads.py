@@ -105,7 +105,7 @@ def _update_details(lead: Lead, details: dict[str, str | None]) -> None:
     if "address" in details:
         _update_address_answer(lead, details["address"])
     if lead.email and details.get("email", lead.email) != lead.email:
-        # The previous address may be a stranger's, and the new one has not seen the thread.
+        # The previous address may be a third party's, and the new one has no earlier emails.
         revoke_customer_links(lead)
         lead.email_references = []
     for field_name, value in details.items():

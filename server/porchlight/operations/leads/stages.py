@@ -2,7 +2,7 @@
 
 from datetime import UTC, datetime, time, timedelta
 
-from porchlight.clock import get_current_time
+from porchlight.clock import get_current_date, get_current_time
 from porchlight.integrations.events import EventType
 from porchlight.models import Business, Lead, Member, Reminder, Stage, db
 from porchlight.operations.common.live_events import publish_lead_event
@@ -46,5 +46,5 @@ def _add_default_reminder(lead: Lead) -> None:
 
 
 def _compute_default_due_time(business: Business) -> datetime:
-    due_date = get_current_time().astimezone(business.zone_info).date() + DEFAULT_REMINDER_DELAY
+    due_date = get_current_date(business.zone_info) + DEFAULT_REMINDER_DELAY
     return datetime.combine(due_date, DEFAULT_REMINDER_TIME, business.zone_info).astimezone(UTC)

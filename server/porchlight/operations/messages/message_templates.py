@@ -1,4 +1,4 @@
-"""Saved replies, which a business's members share. The app fills in `{first name}`."""
+"""Message templates, which a business's members share. The app substitutes `{first name}`."""
 
 from uuid import UUID
 
@@ -52,7 +52,7 @@ def create_message_template(member: Member, request: MessageTemplateRequest) -> 
 def update_message_template(
     member: Member, template_id: UUID, request: MessageTemplateRequest
 ) -> MessageTemplate:
-    template = _get_editable_template(member, template_id)
+    template = _lock_editable_template(member, template_id)
     template.title = request.title
     template.body = request.body
     db.session.commit()
@@ -60,7 +60,7 @@ def update_message_template(
 
 
 def delete_message_template(member: Member, template_id: UUID) -> None:
-    db.session.delete(_get_editable_template(member, template_id))
+    db.session.delete(_lock_editable_template(member, template_id))
     db.session.commit()
 
 
@@ -68,7 +68,7 @@ def _select_templates(member: Member) -> Select[MessageTemplate]:
     return select(MessageTemplate).where(MessageTemplate.business_id == member.business_id)
 
 
-def _get_editable_template(member: Member, template_id: UUID) -> MessageTemplate:
+def _lock_editable_template(member: Member, template_id: UUID) -> MessageTemplate:
     statement = _select_templates(member).where(MessageTemplate.id == template_id)
     template = db.session.scalar(statement.with_for_update())
     if template is None:

@@ -1,4 +1,4 @@
-"""Stores customers' replies, and tells the business about them."""
+"""Stores customers' replies, and notifies the lead's recipient."""
 
 from datetime import timedelta
 
@@ -50,7 +50,7 @@ def add_reply(push: PushService, lead: Lead, reply: Reply) -> None:
 
     conversation.has_unread_reply = True
     lead.awaiting_reply_since = None
-    # A deleted lead keeps the reply in case it is restored, but nobody is told.
+    # A deleted lead keeps the reply in case it is restored, but causes no notification.
     if lead.deleted_at is None:
         clear_archive(lead)
         title = f"{lead.name} replied"

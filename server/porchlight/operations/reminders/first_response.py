@@ -51,8 +51,7 @@ def _send_or_postpone_reminder(push: PushService, lead: Lead) -> None:
 
 
 def _is_awaiting_first_response(lead: Lead) -> bool:
-    is_open = lead.archived_at is None and lead.deleted_at is None
-    return is_open and lead.stage is Stage.NEW and lead.first_response_at is None
+    return lead.is_in_pipeline and lead.stage is Stage.NEW and lead.first_response_at is None
 
 
 def _compute_due_time(lead: Lead) -> datetime | None:

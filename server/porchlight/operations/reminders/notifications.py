@@ -58,7 +58,7 @@ def list_pending_notifications(
     )
     is_reminder_done = exists().where(Reminder.id == Notification.id, Reminder.done)
     visible_lead = select_visible_leads(member).where(Lead.id == Notification.lead_id)
-    # A member must learn of a booking that was taken from them, which is no longer visible.
+    # The previous member of a reassigned booking is notified, although it is no longer visible.
     is_about_booking = Notification.kind == NotificationKind.BOOKING
 
     statement = select(Notification).where(
@@ -85,6 +85,6 @@ def record_receipts(member: Member, device: Device, notification_ids: list[UUID]
 
 
 def purge_old_notifications() -> None:
-    cutoff = get_current_time() - RETENTION_PERIOD
-    db.session.execute(delete(Notification).where(Notification.created_at < cutoff))
+    cutoff_time = get_current_time() - RETENTION_PERIOD
+    db.session.execute(delete(Notification).where(Notification.created_at < cutoff_time))
     db.session.commit()

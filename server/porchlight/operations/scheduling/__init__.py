@@ -1,1 +1,1 @@
-"""What a customer can do through a link: book, move and cancel."""
+"""A customer's booking operations, which a link token authorizes."""

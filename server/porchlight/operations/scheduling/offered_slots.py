@@ -5,7 +5,7 @@ from itertools import groupby
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from porchlight.clock import get_current_time
+from porchlight.clock import get_current_date, get_current_time
 from porchlight.intervals import Interval
 from porchlight.models import Business, Member
 from porchlight.operations.bookings.availability import SlotTakenError, find_free_slots
@@ -20,7 +20,7 @@ def find_offered_slots(
     member: Member, duration_minutes: int, *, exclude_booking_id: UUID | None = None
 ) -> list[Interval]:
     business = member.business
-    today = get_current_time().astimezone(business.zone_info).date()
+    today = get_current_date(business.zone_info)
     slots = find_free_slots(
         member,
         today,
@@ -28,8 +28,8 @@ def find_offered_slots(
         duration_minutes=duration_minutes,
         exclude_booking_id=exclude_booking_id,
     )
-    cutoff = get_notice_cutoff(business)
-    return [slot for slot in slots if slot.start >= cutoff]
+    cutoff_time = get_notice_cutoff(business)
+    return [slot for slot in slots if slot.start >= cutoff_time]
 
 
 def get_slot_by_start(slots: list[Interval], start: datetime) -> Interval:

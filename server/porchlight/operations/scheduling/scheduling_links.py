@@ -8,7 +8,7 @@ from sqlalchemy.orm import joinedload
 
 from porchlight.clock import get_current_time
 from porchlight.crypto import generate_token, hash_token
-from porchlight.errors import InvalidFieldsError, RequestError
+from porchlight.errors import RequestError
 from porchlight.models import (
     ArchiveReason,
     Booking,
@@ -16,11 +16,10 @@ from porchlight.models import (
     Business,
     Lead,
     Member,
-    MemberStatus,
     SchedulingLink,
     db,
 )
-from porchlight.operations.common.permissions import require_write_access
+from porchlight.operations.common.permissions import require_bookable_member, require_write_access
 from porchlight.operations.common.visibility import get_visible_lead, get_visible_member
 from porchlight.schemas.scheduling_links import CreateSchedulingLinkRequest
 from porchlight.urls import build_public_url
@@ -64,8 +63,7 @@ def create_scheduling_url(
     lead = get_visible_lead(actor, lead_id)
     member = get_visible_member(actor, request.member_id)
     require_write_access(actor)
-    if member.status is not MemberStatus.ACTIVE:
-        raise InvalidFieldsError({"memberId": "Choose someone who is on the team."})
+    require_bookable_member(member)
     token = add_scheduling_link(lead, member, request.duration_minutes)
     db.session.commit()
     return build_public_url(SCHEDULING_PATH, token=token)
@@ -127,9 +125,11 @@ def revoke_customer_links(lead: Lead) -> None:
 
 
 def purge_expired_links() -> None:
-    cutoff = get_current_time() - EXPIRED_LINK_RETENTION
-    db.session.execute(delete(SchedulingLink).where(SchedulingLink.expires_at < cutoff))
+    cutoff_time = get_current_time() - EXPIRED_LINK_RETENTION
+    db.session.execute(delete(SchedulingLink).where(SchedulingLink.expires_at < cutoff_time))
     db.session.execute(
-        delete(BookingManagementLink).where(BookingManagementLink.booking.has(Booking.end < cutoff))
+        delete(BookingManagementLink).where(
+            BookingManagementLink.booking.has(Booking.end < cutoff_time)
+        )
     )
     db.session.commit()

@@ -10,9 +10,8 @@ from porchlight.integrations.email_rendering import Email, EmailBody, EmailLink
 from porchlight.models import Member, MemberStatus, Role, db
 from porchlight.operations.common.live_events import publish_account_updated
 from porchlight.operations.common.permissions import require_owner, require_pro
-from porchlight.operations.common.visibility import select_visible_members
+from porchlight.operations.common.visibility import lock_visible_member, select_visible_members
 from porchlight.operations.emails.outbox import queue_email
-from porchlight.operations.staff.members import lock_visible_member
 from porchlight.urls import build_open_app_url
 
 INVITATION_LIFETIME = timedelta(days=7)

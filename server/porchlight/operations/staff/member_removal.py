@@ -7,8 +7,8 @@ from porchlight.operations.calendar.calendar_connection import remove_calendar_c
 from porchlight.operations.common.live_events import publish_account_updated
 from porchlight.operations.common.permissions import require_owner
 from porchlight.operations.common.row_locks import lock_rows
+from porchlight.operations.common.visibility import lock_visible_member
 from porchlight.operations.leads.assignment import reassign_leads_to_owner
-from porchlight.operations.staff.members import lock_visible_member
 
 
 def remove_member(actor: Member, member_id: UUID) -> None:

@@ -1,11 +1,10 @@
 from uuid import UUID
 
-from porchlight.errors import NotFoundError
 from porchlight.models import Member, MemberStatus, db
 from porchlight.operations.common.live_events import publish_account_updated
 from porchlight.operations.common.pagination import Page
 from porchlight.operations.common.permissions import require_write_access
-from porchlight.operations.common.visibility import select_visible_members
+from porchlight.operations.common.visibility import lock_visible_member, select_visible_members
 from porchlight.schemas.members import UpdateMemberRequest
 
 
@@ -22,16 +21,4 @@ def update_member(actor: Member, member_id: UUID, changes: UpdateMemberRequest) 
         setattr(member, field_name, value)
     publish_account_updated(member.business_id)
     db.session.commit()
-    return member
-
-
-def lock_visible_member(actor: Member, member_id: UUID) -> Member:
-    """Lock and return an active or invited member whom `actor` can see."""
-    member = db.session.scalar(
-        select_visible_members(actor)
-        .where(Member.id == member_id, Member.status != MemberStatus.REMOVED)
-        .with_for_update(key_share=True)
-    )
-    if member is None:
-        raise NotFoundError("This team member is no longer available.")
     return member

@@ -10,7 +10,7 @@ from flask import Response, make_response, render_template, request
 from porchlight.crypto import generate_token
 from porchlight.models import Business, FormField, Lead, LeadSource
 from porchlight.operations.form.request_photos import MAX_PHOTO_COUNT, MAX_PHOTO_MEGABYTES
-from porchlight.operations.form.submissions import Outcome
+from porchlight.operations.form.submissions import SubmissionOutcome
 from porchlight.operations.leads.lead_details import list_lead_details
 from porchlight.operations.scheduling.scheduling_offer import create_scheduling_offer
 from porchlight.pages.common.form_snapshot import dump_form_snapshot
@@ -63,8 +63,8 @@ def render_form(
     )
 
 
-def render_thank_you(variant: FormVariant, lead: Lead, outcome: Outcome) -> Response:
-    is_schedulable = outcome is not Outcome.DISCARDED and lead.deleted_at is None
+def render_thank_you(variant: FormVariant, lead: Lead, outcome: SubmissionOutcome) -> Response:
+    is_schedulable = outcome is not SubmissionOutcome.DISCARDED and lead.deleted_at is None
     return _render_page(
         "pages/form/thank_you.html",
         variant,
@@ -73,7 +73,7 @@ def render_thank_you(variant: FormVariant, lead: Lead, outcome: Outcome) -> Resp
         lead=lead,
         details=list_lead_details(lead),
         offer=create_scheduling_offer(lead) if is_schedulable else None,
-        is_new_lead=outcome is Outcome.CREATED,
+        is_new_lead=outcome is SubmissionOutcome.CREATED,
     )
 
 

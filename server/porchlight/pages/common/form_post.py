@@ -8,15 +8,13 @@ from flask_limiter import RateLimitExceeded
 from pydantic import ValidationError
 from werkzeug.exceptions import RequestEntityTooLarge
 
-from porchlight.api.common.error_handlers import DATABASE_OUTAGE_ERRORS, log_database_outage
-from porchlight.api.common.request_body import read_request_body
+from porchlight.error_handlers import DATABASE_OUTAGE_ERRORS, log_database_outage
 from porchlight.errors import InvalidFieldsError
 from porchlight.models import Business, FormField, LeadSource
 from porchlight.operations.form.answers import find_answer_errors
 from porchlight.operations.form.public_business import get_business_by_slug
 from porchlight.operations.form.request_photos import normalize_photos
 from porchlight.operations.form.submissions import Submission, submit_quote_request
-from porchlight.pages.common.form_limits import create_submission_limit, create_upload_limit
 from porchlight.pages.common.form_page import (
     FormVariant,
     render_form,
@@ -24,6 +22,8 @@ from porchlight.pages.common.form_page import (
     render_thank_you,
 )
 from porchlight.pages.common.form_snapshot import load_form_snapshot
+from porchlight.rate_limits import create_submission_limit, create_upload_limit
+from porchlight.request_body import read_request_body
 from porchlight.schemas.field_errors import format_field_errors
 from porchlight.schemas.submissions import SubmissionRequest, extract_campaign
 from porchlight.services import get_services
