@@ -12,12 +12,19 @@ from sqlalchemy import make_url
 from dev.databases import create_database_if_missing, drop_database
 from dev.settings import DEFAULT_ENVIRONMENT
 from porchlight.app import create_app
-from porchlight.models import db
+from porchlight.models import Stage, db
 from porchlight.services import create_production_services
 from porchlight.settings import Settings
 from tests.support.client import IsolatedClient, create_client
 from tests.support.clock import FROZEN_TIME
-from tests.support.factories import BusinessFactory, LeadFactory, OwnerFactory, StaffFactory
+from tests.support.factories import (
+    BookingFactory,
+    BusinessFactory,
+    LeadFactory,
+    OwnerFactory,
+    StaffFactory,
+    update_row,
+)
 from tests.support.plans import grant_pro
 from tests.support.redis_url import get_test_redis_url
 from tests.support.smtp_sink import SmtpSink
@@ -79,8 +86,8 @@ def app_context(app, settings, smtp_sink):
 
 @pytest.fixture(autouse=True)
 def clock():
-    with time_machine.travel(FROZEN_TIME, tick=False) as traveller:
-        yield traveller
+    with time_machine.travel(FROZEN_TIME, tick=False) as clock_controller:
+        yield clock_controller
 
 
 @pytest.fixture
@@ -119,3 +126,15 @@ def staff_client(staff):
 @pytest.fixture
 def lead(owner):
     return LeadFactory(assignee=owner, name="Priya Raman", email="priya@example.com")
+
+
+@pytest.fixture
+def booking(lead):
+    """The owner's booking of `lead`, on Tuesday from 10:00 to 11:00."""
+    update_row(lead, stage=Stage.BOOKED)
+    return BookingFactory(lead=lead)
+
+
+@pytest.fixture
+def pro_plan(business):
+    grant_pro(business)

@@ -12,7 +12,7 @@ from tests.accounts.support import (
     redeem_token,
     sign_up,
 )
-from tests.bookings.support import post_booking
+from tests.support.bookings import post_booking
 from tests.support.client import create_client, create_token_client
 from tests.support.concurrency import run_concurrently
 from tests.support.events import capture_events

@@ -93,7 +93,7 @@ def test_member_cannot_set_up_second_business(staff_client):
 @pytest.mark.parametrize(
     ("slot_minutes", "expected_status"), [(14, 422), (15, 201), (240, 201), (241, 422)]
 )
-def test_slot_length_is_15_to_240_minutes(new_user_client, slot_minutes, expected_status):
+def test_slot_duration_is_15_to_240_minutes(new_user_client, slot_minutes, expected_status):
     response = create_business(new_user_client, slotMinutes=slot_minutes)
 
     assert response.status_code == expected_status

@@ -1,19 +1,16 @@
 import pytest
-from bs4 import BeautifulSoup
 
-
-def fetch_page(client, url):
-    return BeautifulSoup(client.get(url).text, "html.parser")
+from tests.support.pages import parse_page
 
 
 def test_button_links_to_screen_with_query(client):
-    page = fetch_page(client, "/open/email-link?token=abc&purpose=signIn")
+    page = parse_page(client.get("/open/email-link?token=abc&purpose=signIn"))
 
     assert page.select_one("a.button")["href"] == "porchlight://email-link?token=abc&purpose=signIn"
 
 
 def test_page_opens_app_automatically(client):
-    page = fetch_page(client, "/open/leads/42")
+    page = parse_page(client.get("/open/leads/42"))
 
     assert page.select_one("[http-equiv=refresh]")["content"] == "0; url=porchlight://leads/42"
 
@@ -25,7 +22,7 @@ def test_page_sends_no_referrer(client):
 
 
 def test_query_is_percent_encoded(client):
-    page = fetch_page(client, '/open/inbox?screen_path="><b>')
+    page = parse_page(client.get('/open/inbox?screen_path="><b>'))
 
     assert page.select_one("a.button")["href"] == "porchlight://inbox?screen_path=%22%3E%3Cb%3E"
 

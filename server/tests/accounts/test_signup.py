@@ -65,10 +65,8 @@ def test_address_in_the_test_domain_is_accepted(client):
 
 
 def test_password_matches_in_another_unicode_form(client):
-    client.post("/auth/signup", json={"email": "sam@example.com", "password": "pa\u0308ssword"})
+    sign_up(client, password="pa\u0308ssword")
 
-    response = client.post(
-        "/auth/login", json={"email": "sam@example.com", "password": "p\u00e4ssword"}
-    )
+    response = log_in(client, "sam@example.com", "p\u00e4ssword")
 
     assert response.status_code == 200

@@ -3,7 +3,7 @@ from zoneinfo import available_timezones
 import pytest
 
 
-def test_timezone_has_everyday_names_and_aliases(new_user_client):
+def test_timezone_has_display_names_and_aliases(new_user_client):
     timezones = new_user_client.get("/timezones").json["items"]
 
     assert {

@@ -27,15 +27,10 @@ def row_ids(business, staff, owner_client):
         "reminder": factories.ReminderFactory.build(lead=lead),
         "message": factories.MessageFactory.build(lead=lead, status=models.MessageStatus.FAILED),
         "template": models.MessageTemplate(business=business, title="Thanks", body="Thank you."),
-        "time_off": models.TimeOff(member=staff, start=NEXT_WEEK, end=NEXT_WEEK + timedelta(1)),
-        "attachment": models.Attachment(
-            lead_id=lead.id,
-            order=0,
-            filename="rooms.txt",
-            content_type="text/plain",
-            size_bytes=5,
-            content=models.AttachmentContent(data=b"three"),
+        "time_off": models.TimeOff(
+            member=staff, start=NEXT_WEEK, end=NEXT_WEEK + timedelta(days=1)
         ),
+        "attachment": factories.AttachmentFactory.build(lead_id=lead.id),
         "invitation": factories.StaffFactory.build(
             business=business,
             user=None,

@@ -1,5 +1,5 @@
 from porchlight.models import BookingStatus
-from tests.bookings.support import build_instant, list_local_times
+from tests.support.bookings import build_instant, list_local_times
 from tests.support.factories import BookingFactory
 
 

@@ -1,5 +1,5 @@
 from porchlight.models import BookingStatus, Stage
-from tests.bookings.support import build_instant, get_slots, list_local_times, post_reschedule
+from tests.support.bookings import build_instant, get_slots, list_local_times, post_reschedule
 from tests.support.factories import BookingFactory, update_row
 from tests.support.plans import expire_pro, grant_pro
 

@@ -3,13 +3,13 @@ from uuid import uuid4
 import pytest
 
 from porchlight.models import ArchiveReason, MemberStatus, Stage
-from tests.bookings.support import list_local_times, post_booking
+from tests.support.bookings import list_local_times, post_booking
 from tests.support.clock import FROZEN_TIME
 from tests.support.events import capture_events
 from tests.support.factories import BookingFactory, ReminderFactory, update_row
 
 
-def test_booking_lasts_the_slot_length_by_default(owner_client, lead):
+def test_booking_lasts_the_slot_duration_by_default(owner_client, lead):
     response = post_booking(owner_client, lead, "10:00")
 
     assert (response.status_code, response.json["end"]) == (201, "2027-01-12T16:00:00Z")
@@ -106,17 +106,17 @@ def test_booking_can_cross_midnight_within_hours(owner_client, owner, lead):
     assert post_booking(owner_client, lead, "23:00", durationMinutes=120).status_code == 201
 
 
-def test_other_time_waives_working_hours(owner_client, lead):
+def test_allow_outside_hours_ignores_working_hours(owner_client, lead):
     assert post_booking(owner_client, lead, "22:30", allowOutsideHours=True).status_code == 201
 
 
-def test_other_time_waives_the_buffer(owner_client, business, lead, booking):
+def test_allow_outside_hours_ignores_the_buffer(owner_client, business, lead, booking):
     update_row(business, buffer_minutes=15)
 
     assert post_booking(owner_client, lead, "11:00", allowOutsideHours=True).status_code == 201
 
 
-def test_other_time_never_overlaps(owner_client, lead, booking):
+def test_allow_outside_hours_refuses_an_overlap(owner_client, lead, booking):
     assert post_booking(owner_client, lead, "10:30", allowOutsideHours=True).status_code == 409
 
 

@@ -26,7 +26,7 @@ def list_utc_starts(day_hours, day="2027-01-12", zone="UTC", **options):
     return [f"{slot.start:%H:%M}" for slot in slots]
 
 
-def test_afternoon_hours_follow_the_clocks_going_forward():
+def test_afternoon_hours_use_the_offset_after_a_dst_transition():
     starts = list_utc_starts([["13:00", "18:00"]], "2027-03-14", "America/New_York")
 
     assert starts == ["17:00", "18:00", "19:00", "20:00", "21:00"]
@@ -39,11 +39,11 @@ def test_afternoon_hours_follow_the_clocks_going_forward():
         ("2027-11-07", ["04:00", "05:00", "06:00", "07:00", "08:00"]),
     ],
 )
-def test_slots_last_real_minutes_across_a_clock_change(day, expected_starts):
+def test_slots_last_elapsed_minutes_across_a_dst_transition(day, expected_starts):
     assert list_utc_starts([["00:00", "04:00"]], day, "America/New_York") == expected_starts
 
 
-def test_hours_that_end_at_a_skipped_time_end_at_the_clock_change():
+def test_hours_that_end_at_a_skipped_time_end_at_the_dst_transition():
     starts = list_utc_starts(
         [["01:00", "02:30"]], "2027-03-14", "America/New_York", step_minutes=30
     )

@@ -1,7 +1,7 @@
 import pytest
 
 from porchlight.models import BookingStatus, MemberStatus
-from tests.bookings.support import build_instant, get_slots, list_local_times
+from tests.support.bookings import build_instant, get_slots, list_local_times
 from tests.support.factories import BookingFactory, update_row
 
 

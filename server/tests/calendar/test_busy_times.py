@@ -1,16 +1,10 @@
-from datetime import datetime, timedelta
-from zoneinfo import ZoneInfo
+from datetime import time, timedelta
 
 import pytest
 
 from porchlight.integrations.task_queue import TaskName
-from tests.calendar.booking_requests import (
-    create_booking,
-    dismiss_booking,
-    format_tuesday_time,
-    get_calendar_status,
-    reschedule_booking,
-)
+from tests.calendar.support import create_booking, dismiss_booking, get_calendar_status
+from tests.support.bookings import build_instant, get_slots, list_local_times, post_reschedule
 from tests.support.plans import grant_pro
 from tests.support.tasks import run_periodic_task, run_queued_tasks
 
@@ -22,18 +16,16 @@ ALL_HOURS = [9, 10, 11, 12, 13, 14, 15, 16]
 @pytest.fixture
 def list_free_hours(owner_client, owner):
     def list_hours(**query):
-        query |= {"startDate": "2027-01-12", "endDate": "2027-01-12"}
-        slots = owner_client.get(f"/members/{owner.id}/slots", query_string=query).json["items"]
-        zone = ZoneInfo("America/New_York")
-        return [datetime.fromisoformat(slot["start"]).astimezone(zone).hour for slot in slots]
+        local_times = list_local_times(get_slots(owner_client, owner, **query))
+        return [time.fromisoformat(local_time).hour for local_time in local_times]
 
     return list_hours
 
 
 def add_timed_event(google, start="10:00", end="12:00", **properties):
     google.add_event(
-        start={"dateTime": format_tuesday_time(start)},
-        end={"dateTime": format_tuesday_time(end)},
+        start={"dateTime": build_instant(start).isoformat()},
+        end={"dateTime": build_instant(end).isoformat()},
         **properties,
     )
 
@@ -117,7 +109,7 @@ def test_own_event_does_not_block_overlapping_move(owner_client, business, lead,
     enable_busy_times(owner_client)
 
     offered_hours = list_free_hours(excludeBookingId=booking_id, durationMinutes=120)
-    response = reschedule_booking(owner_client, booking_id, "15:00")
+    response = post_reschedule(owner_client, booking_id, "15:00")
 
     assert (offered_hours[-1], response.status_code) == (15, 200)
 

@@ -1,7 +1,8 @@
 from datetime import timedelta
 
 from porchlight.models import BookingStatus
-from tests.calendar.booking_requests import create_booking, dismiss_booking, reschedule_booking
+from tests.calendar.support import create_booking, dismiss_booking
+from tests.support.bookings import post_reschedule
 from tests.support.clock import FROZEN_TIME
 from tests.support.factories import BookingFactory
 from tests.support.plans import grant_pro
@@ -35,7 +36,7 @@ def test_reconnecting_moves_existing_event_without_duplicate(google, owner_clien
     booking_id = create_booking(owner_client, lead)
     google.connect_account(owner_client)
     owner_client.delete("/calendar/connection")
-    reschedule_booking(owner_client, booking_id, "14:00")
+    post_reschedule(owner_client, booking_id, "14:00")
 
     google.connect_account(owner_client)
 

@@ -5,7 +5,7 @@ from pydantic import SecretStr
 
 from porchlight.integrations.google_calendar.client import create_calendar_client
 from porchlight.models import CalendarConnection, db
-from tests.calendar.booking_requests import create_booking, get_calendar_status
+from tests.calendar.support import create_booking, get_calendar_status
 from tests.support.google_server import parse_query
 from tests.support.plans import expire_pro
 from tests.support.services import override_services

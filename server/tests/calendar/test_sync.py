@@ -3,13 +3,8 @@ from datetime import timedelta
 import pytest
 
 from porchlight.integrations.task_queue import TaskName
-from tests.calendar.booking_requests import (
-    create_booking,
-    dismiss_booking,
-    get_event_id,
-    reassign_booking,
-    reschedule_booking,
-)
+from tests.calendar.support import create_booking, dismiss_booking, get_event_id, reassign_booking
+from tests.support.bookings import post_reschedule
 from tests.support.factories import LeadFactory
 from tests.support.plans import grant_pro
 from tests.support.tasks import discard_queued_tasks, run_periodic_task, run_queued_tasks
@@ -65,7 +60,7 @@ def test_markup_stays_text_in_event(google, owner_client, owner):
 def test_rescheduling_patches_event(google, owner_client, booking_id):
     google.called_views.clear()
 
-    reschedule_booking(owner_client, booking_id, "14:00")
+    post_reschedule(owner_client, booking_id, "14:00")
     run_queued_tasks()
 
     assert google.called_views == ["patch_event"]
@@ -85,6 +80,12 @@ def test_dismissing_deletes_event(google, owner_client, booking_id):
     run_queued_tasks()
 
     assert google.list_events() == []
+
+
+def test_dismissing_clears_event_id(owner_client, booking_id):
+    dismiss_booking(owner_client, booking_id)
+    run_queued_tasks()
+
     assert get_event_id(owner_client, booking_id) is None
 
 
@@ -128,7 +129,7 @@ def test_reassigning_back_restores_deleted_event(google, owner_client, owner, st
 def test_rescheduling_recreates_event_that_google_purged(google, owner_client, booking_id):
     google.purge_events()
 
-    reschedule_booking(owner_client, booking_id, "14:00")
+    post_reschedule(owner_client, booking_id, "14:00")
     run_queued_tasks()
 
     assert google.list_start_times() == ["2027-01-12T14:00:00-05:00"]
@@ -139,12 +140,12 @@ def test_change_during_request_to_google_is_synced_afterwards(
 ):
     def reschedule_again():
         with app.app_context():
-            reschedule_booking(owner_client, booking_id, "15:00")
+            post_reschedule(owner_client, booking_id, "15:00")
             run_queued_tasks()
 
     google.intercept_next_request("patch_event", reschedule_again)
 
-    reschedule_booking(owner_client, booking_id, "14:00")
+    post_reschedule(owner_client, booking_id, "14:00")
     run_queued_tasks()
 
     assert google.list_start_times() == ["2027-01-12T15:00:00-05:00"]

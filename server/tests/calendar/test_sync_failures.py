@@ -5,7 +5,7 @@ import pytest
 from porchlight.integrations.task_queue import TaskName
 from porchlight.models import CalendarConnection, db
 from porchlight.services import get_services
-from tests.calendar.booking_requests import (
+from tests.calendar.support import (
     create_booking,
     dismiss_booking,
     get_calendar_status,

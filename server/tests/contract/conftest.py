@@ -2,37 +2,17 @@ from uuid import uuid4
 
 import pytest
 
-from porchlight.models import Attachment, AttachmentContent, MessageStatus, db
+from porchlight.models import MessageStatus
 from tests.support.factories import (
     PASSWORD,
-    BookingFactory,
+    AttachmentFactory,
     MessageFactory,
     ReminderFactory,
 )
 
 
 @pytest.fixture
-def booking(lead):
-    return BookingFactory(lead=lead)
-
-
-@pytest.fixture
-def attachment(lead):
-    attachment = Attachment(
-        lead_id=lead.id,
-        order=0,
-        filename="plan.pdf",
-        content_type="application/pdf",
-        size_bytes=4,
-        content=AttachmentContent(data=b"%PDF"),
-    )
-    db.session.add(attachment)
-    db.session.commit()
-    return attachment
-
-
-@pytest.fixture
-def row_ids(owner_client, staff, lead, booking, attachment):
+def row_ids(owner_client, staff, lead, booking):
     """The id of a row that the owner can see, for each id parameter."""
     installation_id = uuid4()
     owner_client.put(f"/devices/{installation_id}")
@@ -43,7 +23,7 @@ def row_ids(owner_client, staff, lead, booking, attachment):
     )
     ids = {
         "assignee_id": staff.id,
-        "attachment_id": attachment.id,
+        "attachment_id": AttachmentFactory(lead_id=lead.id).id,
         "booking_id": booking.id,
         "exclude_booking_id": booking.id,
         "installation_id": installation_id,

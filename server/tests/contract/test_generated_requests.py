@@ -14,11 +14,21 @@ from tests.contract.support import (
 
 # These validate their input, then refuse it for lack of a credential or a precondition.
 REFUSED_OPERATION_IDS = {
-    *("log_in", "redeem_email_token", "create_business", "restore_lead"),
-    *("accept_invitation", "decline_invitation", "preview_invitation"),
-    *("resend_invitation", "join_business"),
-    *("start_trial", "claim_purchase", "receive_apple_notification"),
-    *("start_calendar_authorization", "connect_calendar", "update_calendar_connection"),
+    "log_in",
+    "redeem_email_token",
+    "create_business",
+    "restore_lead",
+    "accept_invitation",
+    "decline_invitation",
+    "preview_invitation",
+    "resend_invitation",
+    "join_business",
+    "start_trial",
+    "claim_purchase",
+    "receive_apple_notification",
+    "start_calendar_authorization",
+    "connect_calendar",
+    "update_calendar_connection",
 }
 OPERATION_IDS_WITH_INPUT = [
     operation_id

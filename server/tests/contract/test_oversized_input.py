@@ -10,8 +10,10 @@ from simple_websocket import Client, ConnectionClosed
 
 from benchmarks.processes import LOOPBACK_HOST, ManagedProcess, find_free_port
 from dev.settings import DEFAULT_ENVIRONMENT
-from tests.form.support import CUSTOMER, encode_image, list_alerts
 from tests.support.factories import update_row
+from tests.support.form import CUSTOMER
+from tests.support.images import encode_image
+from tests.support.pages import list_alerts
 
 MEGABYTE = 1024 * 1024
 TIMEOUT_SECONDS = 30

@@ -12,11 +12,11 @@ from porchlight.operations.scheduling.scheduling_links import (
 )
 from tests.contract.strategies import TEXTS, corrupt_bytes
 from tests.contract.support import fuzz_settings
-from tests.form.support import encode_image
 from tests.support.factories import FormFieldFactory, LeadFactory, update_row
+from tests.support.form import CUSTOMER
 from tests.support.google_server import parse_query
+from tests.support.images import encode_image
 
-CUSTOMER = {"name": "Priya Raman", "email": "priya@example.com"}
 FORM_PATHS = ["/f/maple-cleaning", "/b/maple-cleaning", "/embed/maple-cleaning"]
 FORM_INPUTS = ["name", "email", "phone", "source", "submissionId", "snapshot", "utm_source"]
 PAGE_PARAMETERS = ["token", "start", "date", "email", "confirmation", "code", "state", "gclid"]

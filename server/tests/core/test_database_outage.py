@@ -6,8 +6,9 @@ from sqlalchemy import event, exc, func, select
 from sqlalchemy.pool import Pool
 
 from porchlight.models import db
-from tests.form.support import CUSTOMER, SUBMISSION_ID, list_leads, parse_page
 from tests.support.factories import MessageFactory, update_row
+from tests.support.form import CUSTOMER, SUBMISSION_ID, list_leads
+from tests.support.pages import parse_page
 
 FORM_PATH = "/f/maple-cleaning"
 

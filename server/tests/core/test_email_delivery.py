@@ -91,7 +91,7 @@ def test_accepted_email_is_not_retried_after_failed_quit(smtp_sink, clock, monke
     assert len(smtp_sink.emails) == 1
 
 
-def test_new_email_does_not_overtake_deferred_email_of_same_lead(smtp_sink, clock, lead):
+def test_deferred_email_is_sent_before_newer_email_of_same_lead(smtp_sink, clock, lead):
     fail_first_attempt(smtp_sink, "451 Try again later", subject="Confirmed", lead=lead)
     clock.shift(timedelta(seconds=1))
 

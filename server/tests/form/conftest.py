@@ -1,7 +1,7 @@
 import pytest
 
-from tests.form.support import CUSTOMER, LEADS_PATH
 from tests.support.factories import FormFieldFactory
+from tests.support.form import CUSTOMER, LEADS_PATH
 
 
 @pytest.fixture

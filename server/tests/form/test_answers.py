@@ -1,8 +1,9 @@
 import pytest
 
 from porchlight.models import FieldType
-from tests.form.support import get_input_value, get_only_lead, list_leads
 from tests.support.factories import update_row
+from tests.support.form import get_only_lead, list_leads
+from tests.support.pages import get_input_value
 
 EMPTY_FORM = {"fields": [], "thankYouText": "Thanks."}
 

@@ -1,13 +1,11 @@
 from io import BytesIO
-from pathlib import Path
 
 import pytest
 from PIL import ExifTags, Image, ImageFile
 
 from porchlight.integrations.images import InvalidImageError, normalize_image
-from tests.form.support import encode_image
+from tests.support.images import HEIC_PHOTO, encode_image
 
-HEIC_PHOTO = (Path(__file__).parent / "kitchen.heic").read_bytes()
 ROTATE_90_ORIENTATION = 6
 
 
@@ -37,7 +35,7 @@ def test_heic_photo_becomes_a_jpeg():
     assert (image.format, image.size) == ("JPEG", (128, 64))
 
 
-def test_large_photo_is_shrunk():
+def test_large_photo_is_downscaled():
     assert open_normalized_image(encode_image((4032, 3024))).size == (2048, 1536)
 
 

@@ -2,9 +2,9 @@ from datetime import timedelta
 
 import pytest
 
-from tests.form.support import SUBMISSION_ID, get_only_lead
 from tests.support.events import capture_events
 from tests.support.factories import update_row
+from tests.support.form import SUBMISSION_ID, get_only_lead
 from tests.support.notifications import list_notification_titles
 from tests.support.smtp_sink import get_html_body, get_text_body
 
@@ -111,7 +111,7 @@ def test_address_is_acknowledged_at_most_once_a_day(
     assert len(smtp_sink.collect_emails("priya@example.com")) == expected_count
 
 
-def test_no_acknowledgement_is_sent_when_switched_off(submit_json, business, smtp_sink):
+def test_no_acknowledgement_is_sent_when_disabled(submit_json, business, smtp_sink):
     update_row(business, is_acknowledgement_enabled=False)
 
     submit_json()

@@ -1,14 +1,9 @@
 import pytest
 
 from porchlight.models import FieldType
-from tests.form.support import (
-    LEADS_PATH,
-    get_input_value,
-    get_only_lead,
-    list_alerts,
-    parse_page,
-)
 from tests.support.factories import update_row
+from tests.support.form import LEADS_PATH, get_only_lead
+from tests.support.pages import get_input_value, list_alerts, parse_page
 
 pytestmark = pytest.mark.usefixtures("business")
 
@@ -33,7 +28,7 @@ def test_page_links_to_the_phone_and_privacy_policy(client, business):
 
 
 @pytest.mark.parametrize("path", ["/f/Maple-Cleaning", "/f/maple-cleaning/"])
-def test_retyped_address_opens_the_form(client, path):
+def test_path_ignores_case_and_trailing_slash(client, path):
     assert client.get(path).status_code == 200
 
 
@@ -69,7 +64,7 @@ def test_submission_sets_no_cookie(submit_form):
 @pytest.mark.parametrize(
     ("prefix", "expected_source"), [("f", "link"), ("b", "page"), ("embed", "embed")]
 )
-def test_address_determines_the_source(submit_form, prefix, expected_source):
+def test_path_determines_the_source(submit_form, prefix, expected_source):
     submit_form(f"/{prefix}/maple-cleaning")
 
     assert get_only_lead().source == expected_source
@@ -96,7 +91,7 @@ def test_errors_of_fixed_and_custom_fields_are_shown_together(submit_form, creat
     assert list_alerts(response) == ["Add an email or a phone number.", "Fill this in."]
 
 
-def test_error_page_keeps_what_was_typed(submit_form, create_field):
+def test_error_page_keeps_input_values(submit_form, create_field):
     details = create_field(type=FieldType.LONGTEXT)
     service = create_field(type=FieldType.SELECT, options=["Weekly", "Deep"])
     answers = {f"answers.{details.id}": "</textarea> 3 rooms", f"answers.{service.id}": "Deep"}

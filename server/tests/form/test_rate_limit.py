@@ -1,17 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
-from flask.testing import FlaskClient
 
-from tests.form.support import (
-    CUSTOMER,
-    LEADS_PATH,
-    SUBMISSION_ID,
-    get_input_value,
-    list_alerts,
-    list_leads,
-)
+from tests.support.concurrency import run_concurrently
+from tests.support.form import CUSTOMER, LEADS_PATH, SUBMISSION_ID, list_leads
+from tests.support.pages import get_input_value, list_alerts
 
 
 @pytest.fixture
@@ -21,12 +14,11 @@ def exhausted_limit(submit_json):
         submit_json(forwarded_for="127.0.0.1")
 
 
-def submit_concurrently(app, body, request_count):
-    def post_json(_index):
-        return FlaskClient(app).post(LEADS_PATH, json=body).status_code
+def submit_concurrently(client, body, request_count):
+    def post_json(json):
+        return client.post(LEADS_PATH, json=json).status_code
 
-    with ThreadPoolExecutor(request_count) as executor:
-        return sorted(executor.map(post_json, range(request_count)))
+    return sorted(run_concurrently(post_json, [body] * request_count))
 
 
 def test_sixth_submission_is_429(submit_json):
@@ -48,7 +40,7 @@ def test_ipv6_clients_are_limited_by_network(submit_json, address_template, expe
 
 
 @pytest.mark.parametrize("path", ["/f/maple-cleaning", "/b/maple-cleaning", LEADS_PATH])
-def test_all_addresses_share_the_limit(exhausted_limit, submit_form, path):
+def test_all_paths_share_the_limit(exhausted_limit, submit_form, path):
     assert submit_form(path).status_code == 429
 
 
@@ -64,7 +56,7 @@ def test_rate_limited_page_says_when_to_retry(exhausted_limit, submit_form):
     assert "Wait 10 minutes" in alert
 
 
-def test_rate_limited_page_keeps_what_was_typed(exhausted_limit, submit_form):
+def test_rate_limited_page_keeps_input_values(exhausted_limit, submit_form):
     assert get_input_value(submit_form(), "name") == "Priya Raman"
 
 
@@ -80,16 +72,16 @@ def test_only_accepted_submissions_are_counted(submit_json, values):
     assert submit_json().status_code == 201
 
 
-def test_thirty_simultaneous_submissions_create_five_leads(app, business):
-    statuses = submit_concurrently(app, CUSTOMER, request_count=30)
+def test_thirty_concurrent_submissions_create_five_leads(client, business):
+    statuses = submit_concurrently(client, CUSTOMER, request_count=30)
 
     assert (statuses, len(list_leads())) == ([201] * 5 + [429] * 25, 5)
 
 
-def test_simultaneous_repeats_create_one_lead(app, business):
+def test_concurrent_repeats_create_one_lead(client, business):
     body = CUSTOMER | {"submissionId": SUBMISSION_ID}
 
-    statuses = submit_concurrently(app, body, request_count=10)
+    statuses = submit_concurrently(client, body, request_count=10)
 
     assert (statuses, len(list_leads())) == ([201] * 10, 1)
 

@@ -2,8 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.form.support import CUSTOMER, SUBMISSION_ID, get_only_lead, list_leads
 from tests.support.clock import FROZEN_TIME
+from tests.support.form import CUSTOMER, SUBMISSION_ID, get_only_lead, list_leads
 from tests.support.queries import capture_queries
 
 
@@ -116,7 +116,7 @@ def test_only_campaign_parameters_are_stored(submit_json):
         ({"gclid": "a" * 5000}, {"gclid": "a" * 500}),
     ],
 )
-def test_bad_campaign_value_does_not_cost_the_lead(submit_json, utm, expected_utm):
+def test_invalid_campaign_value_does_not_reject_the_submission(submit_json, utm, expected_utm):
     submit_json(utm=utm)
 
     assert get_only_lead().utm == expected_utm

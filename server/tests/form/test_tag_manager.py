@@ -1,14 +1,15 @@
 import pytest
 
-from tests.form.support import LEADS_PATH, SUBMISSION_ID, parse_page
 from tests.support.factories import update_row
+from tests.support.form import LEADS_PATH, SUBMISSION_ID
+from tests.support.pages import parse_page
 
 BOOKING_PAGE_PATH = "/b/maple-cleaning"
 CONTAINER_URL = "https://www.googletagmanager.com/gtm.js?id=GTM-AB12CD"
 
 
 @pytest.fixture(autouse=True)
-def container(business):
+def set_container_id(business):
     update_row(business, gtm_id="GTM-AB12CD")
 
 

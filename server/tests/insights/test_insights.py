@@ -42,7 +42,7 @@ def test_period_starts_at_local_midnight(owner, owner_client):
     assert fetch_insights(owner_client)["leadCount"] == 1
 
 
-def test_days_follow_the_time_zone_across_a_clock_change(owner, owner_client, clock):
+def test_days_follow_the_time_zone_across_a_dst_transition(owner, owner_client, clock):
     clock.move_to(datetime.fromisoformat("2027-03-16T12:00:00Z"))
     create_lead_at(owner, "2027-03-14T04:30:00Z")
     create_lead_at(owner, "2027-03-15T04:30:00Z")
@@ -96,13 +96,13 @@ def test_waiting_count_is_the_open_new_leads(owner, owner_client):
         ({"archive_reason": ArchiveReason.LOST}, 1),
     ],
 )
-def test_only_spam_and_deleted_leads_are_left_out(owner, owner_client, attributes, expected_count):
+def test_only_spam_and_deleted_leads_are_excluded(owner, owner_client, attributes, expected_count):
     LeadFactory(assignee=owner, **attributes)
 
     assert fetch_insights(owner_client)["leadCount"] == expected_count
 
 
-def test_leads_of_another_business_are_left_out(owner_client):
+def test_leads_of_another_business_are_excluded(owner_client):
     LeadFactory()
 
     assert fetch_insights(owner_client)["leadCount"] == 0

@@ -27,7 +27,7 @@ def test_received_time_is_in_the_business_time_zone(owner_client, lead):
     assert row["Received"] == "2027-01-11 07:00"
 
 
-def test_each_question_ever_asked_has_a_column(owner, owner_client):
+def test_each_answer_label_has_a_column(owner, owner_client):
     LeadFactory(assignee=owner, answers=[build_answer("Rooms", "3")])
     LeadFactory(assignee=owner, answers=[build_answer("Pets", 'A dog,\n"Rex"')])
 

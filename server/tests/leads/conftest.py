@@ -2,7 +2,7 @@ import pytest
 
 
 @pytest.fixture
-def list_names(owner_client):
+def list_lead_names(owner_client):
     """Return a function that lists the names of the leads that match its query parameters."""
 
     def fetch_names(client=owner_client, **query):

@@ -1,11 +1,9 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select
 
 from porchlight.integrations.task_queue import TaskName
 from porchlight.models import (
-    Attachment,
     AttachmentContent,
     Booking,
     BookingStatus,
@@ -16,19 +14,17 @@ from porchlight.models import (
 )
 from tests.support.clock import FROZEN_TIME
 from tests.support.factories import (
+    AttachmentFactory,
     BookingFactory,
     LeadFactory,
     MessageFactory,
     ReminderFactory,
     update_row,
 )
+from tests.support.queries import count_rows
 from tests.support.tasks import run_periodic_task
 
 THIRTY_DAYS_AGO = FROZEN_TIME - timedelta(days=30)
-
-
-def count_rows(model):
-    return db.session.scalar(select(func.count()).select_from(model))
 
 
 @pytest.fixture
@@ -38,25 +34,15 @@ def expired_lead(owner):
     MessageFactory(lead=lead)
     BookingFactory(lead=lead, status=BookingStatus.DISMISSED)
     ReminderFactory(lead=lead, done=True)
-    db.session.add(
-        Attachment(
-            lead_id=lead.id,
-            order=0,
-            filename="plan.txt",
-            content_type="text/plain",
-            size_bytes=4,
-            content=AttachmentContent(data=b"plan"),
-        )
-    )
-    db.session.commit()
+    AttachmentFactory(lead_id=lead.id)
     return lead
 
 
-def test_deleting_moves_lead_to_deleted_list(owner_client, lead, list_names):
+def test_deleting_moves_lead_to_deleted_list(owner_client, lead, list_lead_names):
     owner_client.delete(f"/leads/{lead.id}")
 
-    assert list_names() == []
-    assert list_names(deleted=True) == ["Priya Raman"]
+    assert list_lead_names() == []
+    assert list_lead_names(deleted=True) == ["Priya Raman"]
 
 
 def test_deleted_lead_is_not_found(owner_client, lead):
@@ -106,12 +92,12 @@ def test_staff_cannot_restore(staff, staff_client):
     assert staff_client.post(f"/leads/{lead.id}/restore").status_code == 403
 
 
-def test_restoring_returns_lead_to_pipeline(owner_client, lead, list_names):
+def test_restoring_returns_lead_to_pipeline(owner_client, lead, list_lead_names):
     owner_client.delete(f"/leads/{lead.id}")
 
     owner_client.post(f"/leads/{lead.id}/restore")
 
-    assert list_names(stage="new") == ["Priya Raman"]
+    assert list_lead_names(stage="new") == ["Priya Raman"]
 
 
 def test_restoring_leaves_booking_dismissed(owner_client, lead):
@@ -127,8 +113,8 @@ def test_expired_lead_cannot_be_restored(owner_client, expired_lead):
     assert owner_client.post(f"/leads/{expired_lead.id}/restore").status_code == 404
 
 
-def test_deleted_list_excludes_expired_lead(expired_lead, list_names):
-    assert list_names(deleted=True) == []
+def test_deleted_list_excludes_expired_lead(expired_lead, list_lead_names):
+    assert list_lead_names(deleted=True) == []
 
 
 @pytest.mark.parametrize("model", [Lead, Message, Booking, Reminder, AttachmentContent])

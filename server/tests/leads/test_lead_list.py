@@ -7,29 +7,29 @@ from tests.support.clock import FROZEN_TIME
 from tests.support.factories import LeadFactory, ReminderFactory
 
 
-def test_lists_newest_lead_first(owner, list_names):
+def test_lists_newest_lead_first(owner, list_lead_names):
     LeadFactory(assignee=owner, name="Older", created_at=FROZEN_TIME - timedelta(hours=1))
     LeadFactory(assignee=owner, name="Newer")
 
-    assert list_names() == ["Newer", "Older"]
+    assert list_lead_names() == ["Newer", "Older"]
 
 
-def test_filters_by_stage(owner, lead, list_names):
+def test_filters_by_stage(owner, lead, list_lead_names):
     LeadFactory(assignee=owner, name="Tom Okafor", stage=Stage.BOOKED)
 
-    assert list_names(stage="booked") == ["Tom Okafor"]
+    assert list_lead_names(stage="booked") == ["Tom Okafor"]
 
 
-def test_excludes_leads_of_another_business(list_names):
+def test_excludes_leads_of_another_business(list_lead_names):
     LeadFactory()
 
-    assert list_names() == []
+    assert list_lead_names() == []
 
 
-def test_staff_list_only_assigned_leads(staff, staff_client, lead, list_names):
+def test_staff_list_only_assigned_leads(staff, staff_client, lead, list_lead_names):
     LeadFactory(assignee=staff, name="Tom Okafor")
 
-    assert list_names(staff_client) == ["Tom Okafor"]
+    assert list_lead_names(staff_client) == ["Tom Okafor"]
 
 
 def test_pages_cover_leads_with_equal_creation_times(owner, owner_client):

@@ -7,14 +7,11 @@ import pytest
 from tests.support.concurrency import run_concurrently
 from tests.support.events import capture_events
 from tests.support.factories import LeadFactory
-from tests.support.plans import expire_pro, grant_pro
+from tests.support.plans import expire_pro
+
+pytestmark = pytest.mark.usefixtures("pro_plan")
 
 REQUEST = {"name": "Tom Okafor", "phone": "(555) 010-0163"}
-
-
-@pytest.fixture(autouse=True)
-def pro_plan(business):
-    grant_pro(business)
 
 
 def test_creates_new_lead_with_manual_source(owner_client):
@@ -57,14 +54,14 @@ def test_manual_lead_requires_name(owner_client):
     assert response.json["fields"] == {"name": "Fill this in."}
 
 
-def test_repeated_id_returns_first_lead(owner_client, list_names):
+def test_repeated_id_returns_first_lead(owner_client, list_lead_names):
     request = {**REQUEST, "id": str(uuid4())}
     first_response = owner_client.post("/leads", json=request)
 
     second_response = owner_client.post("/leads", json=request)
 
     assert second_response.json == first_response.json
-    assert list_names() == ["Tom Okafor"]
+    assert list_lead_names() == ["Tom Okafor"]
 
 
 def test_id_from_another_business_is_not_found(owner_client):

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.bookings.support import post_booking
+from tests.support.bookings import post_booking
 from tests.support.clock import FROZEN_TIME
 from tests.support.factories import BookingFactory, LeadFactory, ReminderFactory, StaffFactory
 from tests.support.messages import deliver_reply, send_message

@@ -9,6 +9,7 @@ from porchlight.models import ArchiveReason, Stage, TimeOff, db
 from porchlight.operations.reminders.first_response import schedule_first_response_reminder
 from tests.support.clock import FROZEN_TIME
 from tests.support.factories import LeadFactory, update_row
+from tests.support.form import CUSTOMER, LEADS_PATH
 from tests.support.notifications import list_notification_titles
 from tests.support.tasks import run_periodic_task
 
@@ -67,8 +68,7 @@ def test_postponed_reminder_is_sent_once(owner, clock):
 
 
 def test_form_submission_schedules_reminder(client, owner, clock):
-    submission = {"name": "Priya Raman", "email": "priya@example.com"}
-    client.post("/public/maple-cleaning/leads", json=submission)
+    client.post(LEADS_PATH, json=CUSTOMER)
 
     run_task_at(clock, "2027-01-11T10:00")
 

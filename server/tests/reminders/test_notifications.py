@@ -149,7 +149,7 @@ def test_purge_deletes_notifications_older_than_seven_days(owner, lead):
     assert list_notification_titles(owner) == ["Retained"]
 
 
-def test_staff_learn_that_their_booking_was_given_away(
+def test_previous_member_is_notified_of_reassigned_booking(
     owner, owner_client, staff, staff_client, lead
 ):
     device_url = register_device(staff_client)
@@ -160,7 +160,7 @@ def test_staff_learn_that_their_booking_was_given_away(
     assert list_pending_titles(staff_client, device_url) == ["Booking given to Dana Reyes"]
 
 
-def test_staff_learn_that_deleting_a_lead_canceled_their_booking(
+def test_member_is_notified_of_booking_dismissed_by_lead_deletion(
     owner_client, staff, staff_client, lead
 ):
     device_url = register_device(staff_client)

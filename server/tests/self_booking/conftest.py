@@ -2,22 +2,14 @@
 
 import pytest
 
-from porchlight.models import Stage, db
+from porchlight.models import db
 from porchlight.operations.scheduling.scheduling_links import create_booking_management_url
-from tests.self_booking.pages import create_link_url
-from tests.support.factories import BookingFactory
+from tests.self_booking.support import create_link_url
 
 
 @pytest.fixture
 def link_url(owner_client, lead):
     return create_link_url(owner_client, lead)
-
-
-@pytest.fixture
-def booking(lead):
-    """Tuesday 2027-01-12, 10:00 to 11:00."""
-    lead.stage = Stage.BOOKED
-    return BookingFactory(lead=lead)
 
 
 @pytest.fixture

@@ -3,18 +3,12 @@ from datetime import timedelta
 import pytest
 
 from porchlight.models import BookingStatus
-from tests.self_booking.pages import (
-    TUESDAY_2_PM,
-    TUESDAY_10_AM,
-    create_link_url,
-    get_text,
-    list_bookings,
-    list_texts,
-)
+from tests.self_booking.support import TUESDAY_2_PM, TUESDAY_10_AM, create_link_url, list_bookings
 from tests.support.clock import FROZEN_TIME
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import BookingFactory, LeadFactory
 from tests.support.notifications import list_notification_titles
+from tests.support.pages import get_text, list_texts
 
 
 def post_concurrently(app, urls_and_starts):

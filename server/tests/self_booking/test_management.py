@@ -3,10 +3,11 @@ from datetime import timedelta
 import pytest
 
 from porchlight.models import BookingStatus
-from tests.self_booking.pages import TUESDAY_2_PM, TUESDAY_10_AM, get_text, list_texts
+from tests.self_booking.support import TUESDAY_2_PM, TUESDAY_10_AM
 from tests.support.clock import FROZEN_TIME
 from tests.support.factories import BookingFactory, LeadFactory, update_row
 from tests.support.notifications import list_notification_titles
+from tests.support.pages import get_text, list_texts
 from tests.support.plans import grant_pro
 from tests.support.smtp_sink import extract_link_token
 
@@ -66,18 +67,37 @@ def test_get_request_cancels_nothing(client, cancel_url, booking):
     assert booking.status == "scheduled"
 
 
-def test_cancellation_dismisses_booking_and_moves_lead_to_followup(client, cancel_url, booking):
+def test_cancellation_dismisses_booking(client, cancel_url, booking):
     client.post(cancel_url)
 
-    assert (booking.status, booking.lead.stage) == ("dismissed", "followup")
+    assert booking.status == "dismissed"
 
 
-def test_repeated_cancellation_notifies_assignee_once(client, cancel_url, owner):
+def test_cancellation_moves_lead_to_followup(client, cancel_url, lead):
+    client.post(cancel_url)
+
+    assert lead.stage == "followup"
+
+
+def test_canceled_page_links_to_quote_form(client, cancel_url):
+    response = client.post(cancel_url, follow_redirects=True)
+
+    assert 'href="/f/maple-cleaning"' in response.text
+
+
+def test_repeated_cancellation_shows_canceled_page(client, cancel_url):
     client.post(cancel_url)
 
     response = client.post(cancel_url, follow_redirects=True)
 
     assert get_text(response, "h1") == "Appointment canceled"
+
+
+def test_repeated_cancellation_notifies_assignee_once(client, cancel_url, owner):
+    client.post(cancel_url)
+
+    client.post(cancel_url, follow_redirects=True)
+
     assert list_notification_titles(owner) == ["Booking canceled"]
 
 

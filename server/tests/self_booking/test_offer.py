@@ -1,13 +1,9 @@
 import pytest
 
-from tests.self_booking.pages import (
-    TUESDAY_10_AM,
-    get_text,
-    list_bookings,
-    list_texts,
-    select_elements,
-)
+from tests.self_booking.support import TUESDAY_10_AM, list_bookings
 from tests.support.factories import update_row
+from tests.support.form import CUSTOMER, LEADS_PATH
+from tests.support.pages import get_text, list_texts, select_elements
 
 
 @pytest.fixture
@@ -16,8 +12,7 @@ def self_booking(business):
 
 
 def submit_form(client, source="link"):
-    form = {"name": "Priya Raman", "email": "priya@example.com", "source": source}
-    return client.post("/public/maple-cleaning/leads", data=form, follow_redirects=True)
+    return client.post(LEADS_PATH, data=CUSTOMER | {"source": source})
 
 
 def create_offer_url(client):

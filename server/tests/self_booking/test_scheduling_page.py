@@ -1,7 +1,7 @@
 import pytest
 
-from tests.self_booking.pages import get_text, list_texts, select_elements
 from tests.support.factories import BookingFactory, LeadFactory, update_row
+from tests.support.pages import get_text, list_texts, select_elements
 
 
 def test_page_selects_first_date_after_minimum_notice(client, link_url):

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.staff.support import send_invitation
 from tests.support.plans import grant_pro
 from tests.support.smtp_sink import extract_link_token
 
@@ -8,7 +9,7 @@ from tests.support.smtp_sink import extract_link_token
 def invitation(business, owner_client):
     """The JSON of an invited member with the address mina@example.com, in a business on Pro."""
     grant_pro(business)
-    return owner_client.post("/members/invitations", json={"email": "mina@example.com"}).json
+    return send_invitation(owner_client).json
 
 
 @pytest.fixture

@@ -2,15 +2,12 @@ from datetime import timedelta
 
 import pytest
 
+from tests.staff.support import preview_invitation
 from tests.support.client import create_client, create_token_client
 from tests.support.concurrency import run_concurrently
 from tests.support.events import capture_events
 from tests.support.factories import OwnerFactory, UserFactory
 from tests.support.plans import expire_pro
-
-
-def preview_invitation(client, token):
-    return client.post("/auth/invitations/preview", json={"token": token})
 
 
 def accept_invitation(client, token):
@@ -91,12 +88,19 @@ def test_accepting_as_another_user_signs_in_the_invitee(owner_client, invitation
     assert get_session_account(response)["user"]["email"] == "mina@example.com"
 
 
-def test_accepting_signed_out_revokes_credentials_of_unverified_account(client, invitation_token):
-    earlier_client = create_client(UserFactory(email="mina@example.com", is_email_verified=False))
+def test_accepting_signed_out_revokes_password_of_unverified_account(client, invitation_token):
+    UserFactory(email="mina@example.com", is_email_verified=False)
 
     response = accept_invitation(client, invitation_token)
 
     assert get_session_account(response)["user"]["hasPassword"] is False
+
+
+def test_accepting_signed_out_revokes_sessions_of_unverified_account(client, invitation_token):
+    earlier_client = create_client(UserFactory(email="mina@example.com", is_email_verified=False))
+
+    accept_invitation(client, invitation_token)
+
     assert earlier_client.get("/me").status_code == 401
 
 

@@ -1,21 +1,14 @@
 from datetime import timedelta
 
+from tests.staff.support import preview_invitation, send_invitation
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import OwnerFactory, update_row
 from tests.support.plans import expire_pro, grant_pro
 from tests.support.smtp_sink import extract_link_token, get_html_body, get_text_body
 
 
-def send_invitation(client, email="mina@example.com"):
-    return client.post("/members/invitations", json={"email": email})
-
-
 def resend_invitation(client, invitation):
     return client.post(f"/members/invitations/{invitation['id']}/resend")
-
-
-def get_preview_status(client, token):
-    return client.post("/auth/invitations/preview", json={"token": token}).status_code
 
 
 def test_inviting_needs_pro(owner_client):
@@ -32,10 +25,15 @@ def test_invited_member_gets_the_hours_of_the_owner(invitation, owner):
     assert invitation["hours"] == owner.hours
 
 
-def test_email_links_to_the_page_that_opens_the_app(invitation, smtp_sink):
+def test_email_subject_names_the_business(invitation, smtp_sink):
     [email] = smtp_sink.collect_emails("mina@example.com")
 
     assert email["Subject"] == "Join Maple Cleaning Co. on Porchlight"
+
+
+def test_email_links_to_the_page_that_opens_the_app(invitation, smtp_sink):
+    [email] = smtp_sink.collect_emails("mina@example.com")
+
     assert "https://book.example.com/open/invitation?token=" in get_text_body(email)
 
 
@@ -79,7 +77,7 @@ def test_invitations_and_resends_share_a_limit_of_twenty_an_hour(owner_client, i
 def test_resending_invalidates_the_earlier_link(owner_client, client, invitation, invitation_token):
     resend_invitation(owner_client, invitation)
 
-    assert get_preview_status(client, invitation_token) == 404
+    assert preview_invitation(client, invitation_token).status_code == 404
 
 
 def test_resending_renews_an_expired_invitation(
@@ -92,7 +90,7 @@ def test_resending_renews_an_expired_invitation(
     resend_invitation(owner_client, invitation)
 
     token = extract_link_token(smtp_sink.collect_emails("mina@example.com")[-1])
-    assert get_preview_status(client, token) == 200
+    assert preview_invitation(client, token).status_code == 200
 
 
 def test_resending_needs_pro(owner_client, business, invitation):
@@ -108,4 +106,4 @@ def test_resending_to_an_active_member_is_a_conflict(owner_client, staff):
 def test_revoking_invalidates_the_link(owner_client, client, invitation, invitation_token):
     owner_client.delete(f"/members/{invitation['id']}")
 
-    assert get_preview_status(client, invitation_token) == 404
+    assert preview_invitation(client, invitation_token).status_code == 404

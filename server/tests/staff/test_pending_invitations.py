@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.staff.support import preview_invitation
 from tests.support.client import create_client
 from tests.support.factories import OwnerFactory, UserFactory, update_row
 from tests.support.smtp_sink import get_text_body
@@ -50,7 +51,7 @@ def test_verified_user_joins(invitee_client, invitation):
 def test_joining_invalidates_the_link(client, invitee_client, invitation, invitation_token):
     join_business(invitee_client, invitation)
 
-    response = client.post("/auth/invitations/preview", json={"token": invitation_token})
+    response = preview_invitation(client, invitation_token)
     assert response.status_code == 404
 
 

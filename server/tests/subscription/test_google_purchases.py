@@ -16,7 +16,7 @@ def active_purchase(owner_client, google_play):
 
 
 @pytest.fixture
-def refresh_after(clock):
+def run_refresh_after(clock):
     def refresh_subscriptions(**duration):
         clock.shift(timedelta(**duration))
         run_periodic_task(TaskName.REFRESH_SUBSCRIPTIONS)
@@ -100,55 +100,59 @@ def test_pending_purchase_is_not_acknowledged(owner_client, google_play):
     assert google_play.acknowledged_tokens == []
 
 
-def test_refresh_retries_a_failed_acknowledgement(owner_client, google_play, refresh_after):
+def test_refresh_retries_a_failed_acknowledgement(owner_client, google_play, run_refresh_after):
     google_play.set_subscription()
     google_play.acknowledge_error_status = 500
     claim_purchase(owner_client, "google", "play-token")
     google_play.acknowledge_error_status = None
 
-    refresh_after(hours=6)
+    run_refresh_after(hours=6)
 
     assert google_play.acknowledged_tokens == ["play-token"]
 
 
-def test_refresh_follows_a_renewal(active_purchase, owner_client, google_play, refresh_after):
-    refresh_after(days=29, hours=23)
+def test_refresh_follows_a_renewal(active_purchase, owner_client, google_play, run_refresh_after):
+    run_refresh_after(days=29, hours=23)
     google_play.set_subscription(expiry_time="2027-03-12T12:00:00.000Z")
 
-    refresh_after(hours=1)
+    run_refresh_after(hours=1)
 
     assert get_subscription(owner_client)["renewsAt"] == "2027-03-12T12:00:00Z"
 
 
-def test_refresh_follows_a_refund(active_purchase, owner_client, google_play, refresh_after):
+def test_refresh_follows_a_refund(active_purchase, owner_client, google_play, run_refresh_after):
     google_play.set_subscription(state="EXPIRED")
 
-    refresh_after(hours=6)
+    run_refresh_after(hours=6)
 
     assert get_subscription(owner_client)["status"] == "lapsed"
 
 
-def test_refresh_skips_a_purchase_that_is_not_due(active_purchase, google_play, refresh_after):
-    refresh_after(hours=5)
+def test_refresh_skips_a_purchase_that_is_not_due(active_purchase, google_play, run_refresh_after):
+    run_refresh_after(hours=5)
 
     assert google_play.read_count == 1
 
 
-def test_refresh_resumes_after_an_outage(active_purchase, owner_client, google_play, refresh_after):
+def test_refresh_resumes_after_an_outage(
+    active_purchase, owner_client, google_play, run_refresh_after
+):
     google_play.set_subscription(state="CANCELED")
     google_play.read_error_status = 503
-    refresh_after(hours=6)
+    run_refresh_after(hours=6)
     google_play.read_error_status = None
 
-    refresh_after(minutes=15)
+    run_refresh_after(minutes=15)
 
     assert get_subscription(owner_client)["willRenew"] is False
 
 
-def test_refresh_stops_polling_an_invalidated_token(active_purchase, google_play, refresh_after):
+def test_refresh_stops_polling_an_invalidated_token(
+    active_purchase, google_play, run_refresh_after
+):
     google_play.read_error_status = 410
-    refresh_after(days=91)
+    run_refresh_after(days=91)
 
-    refresh_after(days=1)
+    run_refresh_after(days=1)
 
     assert google_play.read_count == 2

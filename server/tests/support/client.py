@@ -18,8 +18,8 @@ class IsolatedClient(FlaskClient):
         return response
 
 
-def create_session_token(user, **session_options):
-    token = add_session(user, **session_options)
+def create_session_token(user):
+    token = add_session(user)
     db.session.commit()
     return token
 
@@ -30,5 +30,5 @@ def create_token_client(token):
     return client
 
 
-def create_client(user, **session_options):
-    return create_token_client(create_session_token(user, **session_options))
+def create_client(user):
+    return create_token_client(create_session_token(user))

@@ -118,3 +118,14 @@ class BookingFactory(BaseFactory):
     member = SelfAttribute("lead.assignee")
     start = FROZEN_TIME + timedelta(days=1, hours=3)
     end = LazyAttribute(lambda booking: booking.start + timedelta(hours=1))
+
+
+class AttachmentFactory(BaseFactory):
+    class Meta:
+        model = models.Attachment
+
+    order = 0
+    filename = "plan.pdf"
+    content_type = "application/pdf"
+    size_bytes = 4
+    content = LazyFunction(lambda: models.AttachmentContent(data=b"%PDF"))

@@ -20,7 +20,7 @@ def get_reply_address(lead):
     return f"reply+{lead.reply_token}@mail.example.com"
 
 
-def build_reply(lead, text="Wednesday works.", headers=None, **content_options):
+def build_reply(lead, text="Wednesday works.", headers=None):
     email = EmailMessage()
     default_headers = {
         "From": "Priya Raman <priya@example.com>",
@@ -30,7 +30,7 @@ def build_reply(lead, text="Wednesday works.", headers=None, **content_options):
     }
     for name, value in (default_headers | (headers or {})).items():
         email[name] = value
-    email.set_content(text, **content_options)
+    email.set_content(text)
     return email
 
 
@@ -50,3 +50,11 @@ def deliver_email(email, secret="test-inbound-secret", **query):
 
 def deliver_reply(lead, text="Wednesday works.", headers=None):
     return deliver_email(build_reply(lead, text, headers))
+
+
+def mark_conversation_read(client, lead):
+    return client.post(f"/leads/{lead.id}/messages/read")
+
+
+def list_message_bodies(client, lead):
+    return [message["body"] for message in list_messages(client, lead)]

@@ -1,6 +1,6 @@
 from contextlib import contextmanager
 
-from sqlalchemy import event
+from sqlalchemy import event, func, select
 
 from porchlight.models import db
 
@@ -18,3 +18,7 @@ def capture_queries():
         yield statements
     finally:
         event.remove(db.engine, "before_cursor_execute", record_statement)
+
+
+def count_rows(model):
+    return db.session.scalar(select(func.count()).select_from(model))

@@ -1,15 +1,10 @@
 import re
-import socket
 from email import message_from_bytes, policy
 
 from aiosmtpd.controller import Controller
 
+from benchmarks.processes import find_free_port
 from tests.support.tasks import run_queued_tasks
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
 
 
 def get_text_body(email):

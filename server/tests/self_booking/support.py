@@ -1,7 +1,3 @@
-"""Requests and parses the customer's pages."""
-
-from bs4 import BeautifulSoup
-
 TUESDAY_10_AM = "2027-01-12T15:00:00+00:00"
 TUESDAY_2_PM = "2027-01-12T19:00:00+00:00"
 
@@ -17,16 +13,3 @@ def create_link_url(api_client, lead, **fields):
 
 def list_bookings(api_client):
     return api_client.get("/bookings?period=upcoming").json["items"]
-
-
-def select_elements(response, selector):
-    return BeautifulSoup(response.text, "html.parser").select(selector)
-
-
-def list_texts(response, selector):
-    return [" ".join(element.text.split()) for element in select_elements(response, selector)]
-
-
-def get_text(response, selector):
-    [text] = list_texts(response, selector)
-    return text
