@@ -2,13 +2,14 @@ from pathlib import Path
 
 from flask import Flask
 from jinja2 import StrictUndefined
-from pydantic_core import from_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 from werkzeug.utils import find_modules, import_string
 
 from porchlight.api.common.openapi import print_openapi_document
+from porchlight.compression import compress_response
+from porchlight.database import register_database
 from porchlight.error_handlers import register_error_handlers
-from porchlight.extensions import compress, limiter, migrate, sock
+from porchlight.extensions import limiter, migrate, sock
 from porchlight.integrations.events import create_event_client
 from porchlight.integrations.redis_dispatch import REDIS_TIMEOUT_SECONDS
 from porchlight.integrations.task_queue import create_celery_app
@@ -21,7 +22,6 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # Every module directly inside these packages defines `blueprint`.
 BLUEPRINT_PACKAGES = ("porchlight.api", "porchlight.pages", "porchlight.commands")
 MAX_REQUEST_BYTES = 1024 * 1024
-DATABASE_CONNECT_TIMEOUT_SECONDS = 5
 
 
 def create_app(settings: Settings, services: Services) -> Flask:
@@ -30,16 +30,6 @@ def create_app(settings: Settings, services: Services) -> Flask:
         SECRET_KEY=settings.secret_key.get_secret_value(),
         MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
         SEND_FILE_MAX_AGE_DEFAULT=3600,
-        # The default gzip level, 6, takes twice as long for a list that is a tenth smaller.
-        COMPRESS_LEVEL=1,
-        SQLALCHEMY_DATABASE_URI=settings.database_url,
-        # hide_parameters keeps tokens and message bodies out of logged database errors.
-        SQLALCHEMY_ENGINE_OPTIONS={
-            "pool_pre_ping": True,
-            "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
-            "hide_parameters": True,
-            "json_deserializer": from_json,
-        },
         RATELIMIT_STORAGE_URI=str(settings.redis_url),
         RATELIMIT_STORAGE_OPTIONS={"socket_timeout": REDIS_TIMEOUT_SECONDS},
         # Any origin is safe because the WebSocket authenticates by token, not by cookie.
@@ -58,16 +48,16 @@ def create_app(settings: Settings, services: Services) -> Flask:
         celery=create_celery_app(app, settings),
     )
 
-    db.init_app(app)
+    register_database(app, settings.database_url)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     limiter.init_app(app)
-    compress.init_app(app)
     sock.init_app(app)
 
     for package_name in BLUEPRINT_PACKAGES:
         register_blueprints(app, package_name)
     register_error_handlers(app)
     app.after_request(add_default_headers)
+    app.after_request(compress_response)
     app.cli.add_command(print_openapi_document)
     return app
 

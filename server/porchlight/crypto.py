@@ -4,8 +4,10 @@ import base64
 import hashlib
 import hmac
 import secrets
+from functools import cache
 
 from cryptography.fernet import Fernet
+from pydantic import SecretStr
 
 from porchlight.settings import get_settings
 
@@ -19,13 +21,14 @@ def hash_token(token: str) -> str:
 
 
 def encrypt_text(plaintext: str) -> bytes:
-    return _create_cipher().encrypt(plaintext.encode())
+    return _create_cipher(get_settings().secret_key).encrypt(plaintext.encode())
 
 
 def decrypt_text(ciphertext: bytes) -> str:
-    return _create_cipher().decrypt(ciphertext).decode()
+    return _create_cipher(get_settings().secret_key).decrypt(ciphertext).decode()
 
 
-def _create_cipher() -> Fernet:
-    secret_key = get_settings().secret_key.get_secret_value().encode()
-    return Fernet(base64.urlsafe_b64encode(hmac.digest(secret_key, b"encryption", "sha256")))
+@cache
+def _create_cipher(secret_key: SecretStr) -> Fernet:
+    key = hmac.digest(secret_key.get_secret_value().encode(), b"encryption", "sha256")
+    return Fernet(base64.urlsafe_b64encode(key))

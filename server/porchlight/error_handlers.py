@@ -8,7 +8,6 @@ from sqlalchemy import exc
 from werkzeug.exceptions import HTTPException
 
 from porchlight.errors import RequestError, ServiceUnavailableError
-from porchlight.models import db
 from porchlight.schemas.base import ErrorBody
 
 # TimeoutError means that the connection pool stayed exhausted.
@@ -32,7 +31,6 @@ def register_error_handlers(app: Flask) -> None:
     for error_class in DATABASE_OUTAGE_ERRORS:
         app.register_error_handler(error_class, _handle_database_outage)
     app.register_error_handler(ValidationError, _handle_response_validation_error)
-    app.teardown_appcontext(_close_database_session)
 
 
 def log_database_outage(error: Exception) -> None:
@@ -63,14 +61,6 @@ def _handle_response_validation_error(error: ValidationError) -> tuple[Response 
     if not error.errors()[0]["msg"].startswith("Error extracting attribute: OperationalError"):
         raise error
     return _handle_database_outage(error)
-
-
-def _close_database_session(_error: BaseException | None) -> None:
-    """Close before Flask-SQLAlchemy does, whose rollback on a lost connection causes a 500."""
-    try:
-        db.session.close()
-    except exc.OperationalError as error:
-        log_database_outage(error)
 
 
 def _render_error(body: ErrorBody, status: int) -> tuple[Response | str, int]:

@@ -2,7 +2,6 @@
 
 from ipaddress import IPv6Address, IPv6Network
 
-from flask_compress import Compress
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from flask_migrate import Migrate
@@ -22,7 +21,6 @@ def get_rate_limit_key() -> str:
     return str(ipv6_address.ipv4_mapped or network)
 
 
-compress = Compress()
 migrate = Migrate()
 sock = Sock()
 limiter = Limiter(

@@ -1,8 +1,11 @@
 """Half-open intervals of UTC instants, and their conversion from local dates and hours."""
 
+from bisect import bisect_left, bisect_right
 from collections.abc import Iterable, Mapping, Sequence
-from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
+from operator import attrgetter
+from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 WEEKDAY_KEYS = ("mon", "tue", "wed", "thu", "fri", "sat", "sun")
@@ -11,8 +14,7 @@ ONE_MINUTE = timedelta(minutes=1)
 HoursByWeekday = Mapping[str, Sequence[Sequence[str]]]
 
 
-@dataclass(frozen=True, order=True)
-class Interval:
+class Interval(NamedTuple):
     """The instants from `start` up to, but not including, `end`."""
 
     start: datetime
@@ -39,7 +41,7 @@ class Interval:
 
     def add_buffer(self, buffer_minutes: int) -> "Interval":
         """Return this interval extended by `buffer_minutes` at both ends."""
-        buffer = timedelta(minutes=buffer_minutes)
+        buffer = buffer_minutes * ONE_MINUTE
         return Interval(self.start - buffer, self.end + buffer)
 
 
@@ -62,7 +64,7 @@ def subtract_intervals(
     remainders = []
     for interval in intervals:
         start = interval.start
-        for exclusion in filter(interval.overlaps, merged_exclusions):
+        for exclusion in _find_overlapping(merged_exclusions, interval):
             remainders.append(Interval(start, exclusion.start))
             start = exclusion.end
         remainders.append(Interval(start, interval.end))
@@ -90,6 +92,7 @@ def expand_working_hours(
     return [interval for interval in intervals if interval.start < interval.end]
 
 
+@lru_cache(maxsize=4096)
 def convert_local_time(day: date, local_time: str, zone: ZoneInfo) -> datetime:
     """Return the first instant at which clocks in `zone` reach `local_time` ("00:00" to "24:00").
 
@@ -101,3 +104,9 @@ def convert_local_time(day: date, local_time: str, zone: ZoneInfo) -> datetime:
     while instant.astimezone(zone).replace(tzinfo=None) < wall_time:
         instant += ONE_MINUTE
     return instant
+
+
+def _find_overlapping(merged_intervals: list[Interval], interval: Interval) -> list[Interval]:
+    first_index = bisect_right(merged_intervals, interval.start, key=attrgetter("end"))
+    end_index = bisect_left(merged_intervals, interval.end, key=attrgetter("start"))
+    return merged_intervals[first_index:end_index]

@@ -38,5 +38,6 @@ def _add_message(row: dict[str, str], lead: Lead) -> None:
     )
     db.session.add(message)
     db.session.flush()
-    set_last_message(message).has_unread_reply = not message.read
+    set_last_message(message)
+    lead.has_unread_reply = not message.read
     lead.awaiting_reply_since = None if is_reply else message.sent_at

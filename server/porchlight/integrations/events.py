@@ -2,14 +2,13 @@
 
 from collections.abc import Iterable
 from enum import StrEnum
-from functools import partial
 from uuid import UUID
 
 from flask import current_app
 from redis import Redis
 from redis.client import PubSub
 
-from porchlight.integrations.redis_dispatch import REDIS_TIMEOUT_SECONDS, dispatch_after_commit
+from porchlight.integrations.redis_dispatch import REDIS_TIMEOUT_SECONDS, get_commit_pipeline
 from porchlight.schemas.base import ResponseSchema
 from porchlight.settings import Settings
 
@@ -45,10 +44,10 @@ def create_event_client(settings: Settings) -> Redis:
 
 def publish_event(member_ids: Iterable[UUID], event: LiveEvent) -> None:
     """Send `event` to each of `member_ids` once the current transaction commits."""
-    client = _get_event_client()
+    pipeline = get_commit_pipeline(_get_event_client())
     frame = event.serialize_frame()
     for member_id in set(member_ids):
-        dispatch_after_commit(partial(client.publish, _build_channel_name(member_id), frame))
+        pipeline.publish(_build_channel_name(member_id), frame)
 
 
 def subscribe_to_events(member_id: UUID) -> PubSub:

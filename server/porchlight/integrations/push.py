@@ -1,6 +1,7 @@
 """Delivers notifications to members without a push vendor."""
 
 from typing import Protocol
+from uuid import uuid4
 
 from porchlight.integrations.events import EventType, LiveEvent, publish_event
 from porchlight.models import Notification, db
@@ -15,7 +16,7 @@ class StoredPushService:
     """Stores each notification for the app to fetch, and publishes its id on the WebSocket."""
 
     def send_notification(self, notification: Notification) -> None:
+        notification.id = notification.id or uuid4()
         db.session.add(notification)
-        db.session.flush()
         event = LiveEvent(type=EventType.NOTIFICATION_CREATED, notification_id=notification.id)
         publish_event([notification.member_id], event)

@@ -1,14 +1,14 @@
 """SQLAlchemy models. Importing the package registers every table."""
 
 from porchlight.models.acknowledgement import Acknowledgement
+from porchlight.models.answer import Answer
 from porchlight.models.attachment import Attachment, AttachmentContent
 from porchlight.models.base import db
 from porchlight.models.booking import Booking, BookingStatus
 from porchlight.models.business import Business, Plan, RetiredSlug
 from porchlight.models.calendar import CalendarAuthorization, CalendarConnection, CalendarSync
-from porchlight.models.conversation import Conversation
 from porchlight.models.form_field import FieldType, FormField
-from porchlight.models.lead import Answer, ArchiveReason, Lead, LeadSource, Stage
+from porchlight.models.lead import ArchiveReason, Lead, LeadSource, Stage
 from porchlight.models.member import CalendarStatus, Member, MemberStatus, Role
 from porchlight.models.message import Direction, Message, MessageStatus
 from porchlight.models.message_template import MessageTemplate
@@ -39,7 +39,6 @@ __all__ = [
     "CalendarConnection",
     "CalendarStatus",
     "CalendarSync",
-    "Conversation",
     "Device",
     "Direction",
     "EmailToken",

@@ -1,15 +1,16 @@
 import secrets
-from datetime import date, datetime
+from datetime import datetime
 from enum import StrEnum
-from typing import TYPE_CHECKING, TypedDict
+from typing import TYPE_CHECKING
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Computed, Index, UniqueConstraint, func, literal_column, text
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from porchlight.clock import get_current_time
-from porchlight.formatting import format_day
+from porchlight.models.answer import Answer, list_job_answers, summarize_job
 from porchlight.models.base import (
     Base,
     BusinessId,
@@ -19,14 +20,13 @@ from porchlight.models.base import (
     build_trigram_index,
 )
 from porchlight.models.business import Business
-from porchlight.models.form_field import FieldType
 from porchlight.models.member import Member
 
 if TYPE_CHECKING:
     from porchlight.models.reminder import Reminder
 
-MAX_SUMMARY_LENGTH = 160
 IS_IN_PIPELINE = text("deleted_at IS NULL AND archived_at IS NULL")
+HAS_MESSAGES = text("last_message_at IS NOT NULL")
 # Name, email and address, followed by the digits of the phone number without its extension.
 CONTACT_TEXT_SQL = (
     "name || ' ' || coalesce(email, '') || ' ' || coalesce(address, '') || ' ' || "
@@ -54,25 +54,11 @@ class ArchiveReason(StrEnum):
     SPAM = "spam"
 
 
-class Answer(TypedDict):
-    """A custom field's value, with the label and `FieldType` that the field had at submission."""
-
-    label: str
-    type: str
-    value: str
-
-
 def generate_reply_token() -> str:
     return secrets.token_hex(16)
 
 
-def format_answer_value(answer: Answer) -> str:
-    if answer["type"] == FieldType.DATE:
-        return format_day(date.fromisoformat(answer["value"]))
-    return answer["value"]
-
-
-def normalize_search_text(value: ColumnElement[str] | str) -> ColumnElement[str]:
+def normalize_search_text(value: ColumnElement[str]) -> ColumnElement[str]:
     """Return the SQL expression for `value` in lower case, without diacritics or apostrophes."""
     decomposed = func.lower(func.normalize(value, text("NFKD")))
     unmarked = func.regexp_replace(decomposed, "[\u0300-\u036f'’]", "", "g")
@@ -93,8 +79,17 @@ class Lead(Base):
         Index(None, "business_id", "deleted_at", "id", postgresql_where="deleted_at IS NOT NULL"),
         # Serves the counts. Its keys repeat, so PostgreSQL deduplicates it to a few pages.
         Index(None, "business_id", "stage", "assignee_id", postgresql_where=IS_IN_PIPELINE),
-        # Serves the count of unread conversations without reading the table.
-        Index(None, "assignee_id", "id", "business_id", postgresql_where="deleted_at IS NULL"),
+        Index(None, "business_id", "last_message_at", "id", postgresql_where=HAS_MESSAGES),
+        Index(None, "assignee_id", "last_message_at", "id", postgresql_where=HAS_MESSAGES),
+        Index(
+            "ix_leads_unread",
+            "business_id",
+            "assignee_id",
+            "last_message_at",
+            "id",
+            postgresql_where="has_unread_reply AND deleted_at IS NULL",
+        ),
+        Index(None, "unread_email_due_at", postgresql_where="unread_email_due_at IS NOT NULL"),
         build_trigram_index("search_text"),
     )
 
@@ -131,6 +126,13 @@ class Lead(Base):
     # Message-IDs of the lead's email thread, oldest first.
     email_references: Mapped[list[str]] = mapped_column(JSONB, default=list, deferred=True)
 
+    # No foreign key, which would form a cycle. A message is deleted only with its lead.
+    last_message_id: Mapped[UUID | None]
+    last_message_at: Mapped[datetime | None]
+    # True until the assignee opens the conversation.
+    has_unread_reply: Mapped[bool] = mapped_column(server_default="false")
+    unread_email_due_at: Mapped[datetime | None]
+
     created_at: Mapped[CreationTime]
     updated_at: Mapped[CreationTime] = mapped_column(onupdate=get_current_time)
     archived_at: Mapped[datetime | None]
@@ -147,9 +149,14 @@ class Lead(Base):
     def first_name(self) -> str:
         return self.name.split()[0]
 
-    @property
+    @hybrid_property
     def has_email(self) -> bool:
         return self.email is not None
+
+    @has_email.inplace.expression
+    @classmethod
+    def _build_has_email_condition(cls) -> ColumnElement[bool]:
+        return cls.email.is_not(None)
 
     @property
     def is_in_pipeline(self) -> bool:
@@ -157,11 +164,8 @@ class Lead(Base):
 
     @property
     def job_answers(self) -> list[Answer]:
-        """The answers other than the one that filled `address`."""
-        return [answer for answer in self.answers if answer["value"] != self.address]
+        return list_job_answers(self.answers, self.address)
 
     @property
     def summary(self) -> str:
-        """One line about the job: `job_answers`, or else the notes."""
-        description = " · ".join(map(format_answer_value, self.job_answers)) or self.notes
-        return description[:MAX_SUMMARY_LENGTH].replace("\n", " ")
+        return summarize_job(self.answers, self.address, self.notes)

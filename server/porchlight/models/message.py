@@ -25,6 +25,11 @@ class MessageStatus(StrEnum):
     RECEIVED = "received"
 
 
+def format_preview(body: str) -> str:
+    """Return a one-line summary of `body`, for the inbox and for notifications."""
+    return " ".join(body.split())[:MAX_PREVIEW_LENGTH] or "Sent an attachment"
+
+
 class Message(Base):
     __tablename__ = "messages"
     __table_args__ = (
@@ -63,5 +68,4 @@ class Message(Base):
 
     @property
     def preview(self) -> str:
-        """A one-line summary of `body`, for the inbox and for notifications."""
-        return " ".join(self.body.split())[:MAX_PREVIEW_LENGTH] or "Sent an attachment"
+        return format_preview(self.body)

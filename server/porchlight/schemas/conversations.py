@@ -1,8 +1,9 @@
+from datetime import datetime
 from uuid import UUID
 
+from porchlight.models import Stage
 from porchlight.schemas.base import PageQuery, ResponseSchema
 from porchlight.schemas.field_types import SearchText
-from porchlight.schemas.leads import LeadResponse
 from porchlight.schemas.messages import MessageSummaryResponse
 
 
@@ -11,9 +12,16 @@ class ConversationQuery(PageQuery):
     search: SearchText = ""
 
 
+class ConversationLeadResponse(ResponseSchema):
+    id: UUID
+    name: str
+    stage: Stage
+    updated_at: datetime
+
+
 class ConversationResponse(ResponseSchema):
     id: UUID
-    lead: LeadResponse
+    lead: ConversationLeadResponse
     last_message: MessageSummaryResponse
     is_unread: bool
 

@@ -2,9 +2,10 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import MISSING, Field
+from pydantic import MISSING, Field, computed_field
 
-from porchlight.models import ArchiveReason, FieldType, LeadSource, Stage
+from porchlight.models import ArchiveReason, LeadSource, Stage
+from porchlight.models.answer import Answer, summarize_job
 from porchlight.schemas.base import PageQuery, RequestSchema, ResponseSchema
 from porchlight.schemas.field_types import (
     BlankAsNone,
@@ -55,12 +56,6 @@ class ArchiveLeadRequest(RequestSchema):
     dismiss_upcoming_bookings: bool = False
 
 
-class AnswerResponse(ResponseSchema):
-    label: str
-    type: FieldType
-    value: str
-
-
 class LeadResponse(ResponseSchema):
     id: UUID
     name: str
@@ -68,8 +63,7 @@ class LeadResponse(ResponseSchema):
     phone: str | None
     address: str | None
     notes: str
-    answers: list[AnswerResponse]
-    summary: str
+    answers: list[Answer]
     source: LeadSource
     utm: dict[str, str] | None
     stage: Stage
@@ -82,6 +76,10 @@ class LeadResponse(ResponseSchema):
     archived_at: datetime | None
     archive_reason: ArchiveReason | None
     deleted_at: datetime | None
+
+    @computed_field
+    def summary(self) -> str:
+        return summarize_job(self.answers, self.address, self.notes)
 
 
 class LeadPage(ResponseSchema):

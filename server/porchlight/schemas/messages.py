@@ -2,10 +2,10 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
 from porchlight.models import Direction, MessageStatus
-from porchlight.models.message import MAX_BODY_LENGTH
+from porchlight.models.message import MAX_BODY_LENGTH, format_preview
 from porchlight.schemas.attachments import AttachmentResponse
 from porchlight.schemas.base import RequestSchema, ResponseSchema
 from porchlight.schemas.field_types import Multiline
@@ -28,8 +28,12 @@ class MessageSummaryResponse(ResponseSchema):
     direction: Direction
     status: MessageStatus
     author: MessageAuthorResponse | None
-    preview: str
+    body: str = Field(exclude=True)
     sent_at: datetime
+
+    @computed_field
+    def preview(self) -> str:
+        return format_preview(self.body)
 
 
 class MessageResponse(ResponseSchema):

@@ -23,7 +23,7 @@ def insert_user(email: str, password_hash: str | None = None) -> User | None:
 
 
 def find_user_for_update(condition: ColumnElement[bool]) -> User | None:
-    return db.session.scalar(add_row_lock(select(User).where(condition)))
+    return db.session.scalar(add_row_lock(select(User).where(condition), User))
 
 
 def lock_user(user: User) -> None:

@@ -2,21 +2,21 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy import ColumnElement, select
 
 from porchlight.clock import get_current_time
 from porchlight.errors import ConflictError, ForbiddenError
 from porchlight.integrations.push import PushService
 from porchlight.intervals import Interval, convert_local_time
-from porchlight.models import Booking, BookingStatus, Business, Lead, Member, db
+from porchlight.models import Booking, BookingStatus, Lead, Member, db
 from porchlight.models.booking import build_ends_after_condition
 from porchlight.operations.bookings.booking_cancellation import cancel_booking
 from porchlight.operations.bookings.booking_scheduling import add_booking, move_booking
 from porchlight.operations.calendar.calendar_sync import request_calendar_sync
 from porchlight.operations.common.live_events import publish_booking_changed
-from porchlight.operations.common.pagination import Page, fetch_page
+from porchlight.operations.common.pagination import Page, Paginator
 from porchlight.operations.common.permissions import require_pro, require_write_access
+from porchlight.operations.common.records import Record, build_nested_record, list_schema_columns
 from porchlight.operations.common.row_locks import lock_rows
 from porchlight.operations.common.visibility import (
     get_visible_booking,
@@ -26,29 +26,34 @@ from porchlight.operations.common.visibility import (
 )
 from porchlight.operations.leads.assignment import assign_lead
 from porchlight.schemas.bookings import (
+    BookingLeadResponse,
+    BookingMemberResponse,
     BookingPeriod,
     BookingQuery,
+    BookingResponse,
     CreateBookingRequest,
     RescheduleBookingRequest,
 )
 
-LIST_LOAD_OPTIONS = (
-    contains_eager(Booking.lead).load_only(
-        Lead.name, Lead.email, Lead.phone, Lead.address, Lead.assignee_id
-    ),
-    joinedload(Booking.member).load_only(Member.name, Member.status),
+LIST_COLUMNS = (
+    *list_schema_columns(Booking, BookingResponse),
+    build_nested_record(Lead, BookingLeadResponse, Lead.has_email.label("has_email")).label("lead"),
+    select(build_nested_record(Member, BookingMemberResponse))
+    .where(Member.id == Booking.member_id)
+    .label("member"),
 )
 
 
-def list_bookings(actor: Member, query: BookingQuery) -> Page[Booking]:
+def list_bookings(actor: Member, query: BookingQuery) -> Page[Record]:
     """Return scheduled bookings, earliest first, or latest first for the past period."""
     statement = (
         select_visible_bookings(actor)
-        .where(*_build_filters(actor.business, query))
-        .options(*LIST_LOAD_OPTIONS)
+        .with_only_columns(*LIST_COLUMNS)
+        .where(*_build_filters(actor, query))
     )
     is_ascending = query.period is not BookingPeriod.PAST
-    return fetch_page(statement, query, Booking.start, Booking.id, is_ascending=is_ascending)
+    paginator = Paginator(statement, Booking.start, Booking.id, is_ascending=is_ascending)
+    return paginator.fetch_records(query)
 
 
 def create_booking(push: PushService, actor: Member, request: CreateBookingRequest) -> Booking:
@@ -138,18 +143,19 @@ def _get_writable_booking(actor: Member, booking_id: UUID) -> Booking:
     return booking
 
 
-def _build_filters(business: Business, query: BookingQuery) -> list[ColumnElement[bool]]:
-    now, zone = get_current_time(), business.zone_info
+def _build_filters(actor: Member, query: BookingQuery) -> list[ColumnElement[bool]]:
+    now = get_current_time()
     filters = [Booking.status == BookingStatus.SCHEDULED]
     if query.member_id:
         filters.append(Booking.member_id == query.member_id)
     if query.lead_id:
         filters.append(Booking.lead_id == query.lead_id)
     if query.start_date:
-        range_start = convert_local_time(query.start_date, "00:00", zone)
+        range_start = convert_local_time(query.start_date, "00:00", actor.business.zone_info)
         filters.append(build_ends_after_condition(range_start))
     if query.end_date:
-        filters.append(Booking.start < convert_local_time(query.end_date, "24:00", zone))
+        range_end = convert_local_time(query.end_date, "24:00", actor.business.zone_info)
+        filters.append(Booking.start < range_end)
     if query.period is BookingPeriod.UPCOMING:
         filters.append(build_ends_after_condition(now))
     if query.period is BookingPeriod.PAST:

@@ -6,7 +6,7 @@ from porchlight.clock import get_current_time
 from porchlight.errors import NotFoundError
 from porchlight.models import Member, TimeOff, db
 from porchlight.operations.common.live_events import publish_account_updated
-from porchlight.operations.common.pagination import Page, fetch_page
+from porchlight.operations.common.pagination import Page, Paginator
 from porchlight.operations.common.permissions import require_write_access
 from porchlight.operations.common.visibility import get_visible_member, lock_visible_member
 from porchlight.schemas.base import PageQuery
@@ -18,7 +18,7 @@ def list_time_off(actor: Member, member_id: UUID, query: PageQuery) -> Page[Time
     statement = select(TimeOff).where(
         TimeOff.member_id == member.id, TimeOff.end > get_current_time()
     )
-    return fetch_page(statement, query, TimeOff.start, TimeOff.id, is_ascending=True)
+    return Paginator(statement, TimeOff.start, TimeOff.id, is_ascending=True).fetch_models(query)
 
 
 def create_time_off(actor: Member, member_id: UUID, request: TimeOffRequest) -> TimeOff:

@@ -1,24 +1,30 @@
 """Keyset pagination over a (timestamp, id) pair."""
 
 import base64
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Generic, TypeVar
+from operator import attrgetter, itemgetter
+from typing import Any, Generic, TypeVar, TypeVarTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, tuple_
+from sqlalchemy import DateTime, Integer, Select, Uuid, asc, bindparam, desc, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from porchlight.errors import InvalidFieldsError
 from porchlight.models import db
+from porchlight.operations.common.records import Record, fetch_records
 from porchlight.schemas.base import PageQuery
 from porchlight.schemas.field_types import Instant
 
 Item = TypeVar("Item")
+Columns = TypeVarTuple("Columns")
 
 CURSOR_ADAPTER = TypeAdapter(tuple[Instant, UUID])
+CURSOR_TIME = bindparam("cursor_time", type_=DateTime(timezone=True))
+CURSOR_ID = bindparam("cursor_id", type_=Uuid())
+ROW_LIMIT = bindparam("row_limit", type_=Integer)
 
 
 @dataclass(frozen=True)
@@ -27,44 +33,57 @@ class Page(Generic[Item]):
     next_cursor: str | None = None
 
 
-def fetch_page(
-    statement: Select[Item],
-    query: PageQuery,
-    time_column: InstrumentedAttribute[datetime | None],
-    id_column: InstrumentedAttribute[UUID],
-    *,
-    is_ascending: bool = False,
-) -> Page[Item]:
-    statement = add_page_bounds(statement, query, time_column, id_column, is_ascending=is_ascending)
-    rows = db.session.scalars(statement).all()
-    items = rows[: query.limit]
-    if len(rows) <= query.limit:
-        return Page(items)
-    last_time, last_id = (getattr(items[-1], column.key) for column in (time_column, id_column))
-    return Page(items, _encode_cursor(last_time, last_id))
+class Paginator(Generic[*Columns]):
+    """Sorts a statement and fetches its pages. One instance can serve any number of requests."""
 
-
-def add_page_bounds(
-    statement: Select[Item],
-    query: PageQuery,
-    time_column: InstrumentedAttribute[datetime | None],
-    id_column: InstrumentedAttribute[UUID],
-    *,
-    is_ascending: bool = False,
-) -> Select[Item]:
-    """Restrict `statement` to the requested page, plus one row that reveals a next page."""
-    sort_columns = (time_column, id_column)
-    if query.cursor:
-        sort_key, cursor_key = tuple_(*sort_columns), _decode_cursor(query.cursor)
-        statement = statement.where(
-            sort_key > cursor_key if is_ascending else sort_key < cursor_key
+    def __init__(
+        self,
+        statement: Select[*Columns],
+        time_column: InstrumentedAttribute[datetime | None],
+        id_column: InstrumentedAttribute[UUID],
+        *,
+        is_ascending: bool = False,
+    ) -> None:
+        sort_key, cursor_key = tuple_(time_column, id_column), tuple_(CURSOR_TIME, CURSOR_ID)
+        is_after_cursor = sort_key > cursor_key if is_ascending else sort_key < cursor_key
+        direction = asc if is_ascending else desc
+        self.page_statement = (
+            statement.where(CURSOR_TIME.is_(None) | is_after_cursor)
+            .order_by(direction(time_column), direction(id_column))
+            .limit(ROW_LIMIT)
+            .execution_options(prepare=False)
         )
-    ordering = [column.asc() if is_ascending else column.desc() for column in sort_columns]
-    return statement.order_by(*ordering).limit(query.limit + 1)
+        self._sort_column_names = (time_column.key, id_column.key)
+
+    def fetch_models(self: "Paginator[Item]", query: PageQuery) -> Page[Item]:
+        models = db.session.scalars(self.page_statement, _build_page_parameters(query)).all()
+        return _build_page(models, query, attrgetter(*self._sort_column_names))
+
+    def fetch_records(self, query: PageQuery, **parameters: object) -> Page[Record]:
+        records = fetch_records(self.page_statement, parameters | _build_page_parameters(query))
+        return _build_page(records, query, itemgetter(*self._sort_column_names))
 
 
-def _encode_cursor(time: datetime, row_id: UUID) -> str:
-    return base64.urlsafe_b64encode(CURSOR_ADAPTER.dump_json((time, row_id))).decode()
+RecordPaginator = Paginator[*tuple[Any, ...]]
+
+
+def _build_page_parameters(query: PageQuery) -> dict[str, object]:
+    cursor_time, cursor_id = _decode_cursor(query.cursor) if query.cursor else (None, None)
+    # The extra row reveals a next page.
+    return {CURSOR_TIME.key: cursor_time, CURSOR_ID.key: cursor_id, ROW_LIMIT.key: query.limit + 1}
+
+
+def _build_page(
+    rows: Sequence[Item], query: PageQuery, get_sort_key: Callable[[Item], tuple[datetime, UUID]]
+) -> Page[Item]:
+    if len(rows) <= query.limit:
+        return Page(rows)
+    items = rows[: query.limit]
+    return Page(items, _encode_cursor(get_sort_key(items[-1])))
+
+
+def _encode_cursor(sort_key: tuple[datetime, UUID]) -> str:
+    return base64.urlsafe_b64encode(CURSOR_ADAPTER.dump_json(sort_key)).decode()
 
 
 def _decode_cursor(cursor: str) -> tuple[datetime, UUID]:

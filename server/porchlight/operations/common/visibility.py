@@ -1,9 +1,10 @@
 """The only query builders that scope rows to a member. A row that is not visible is 404."""
 
-from functools import lru_cache
+from functools import cache, lru_cache
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, select
+from sqlalchemy import BindParameter, Boolean, ColumnElement, Select, Uuid, and_, bindparam, select
 from sqlalchemy.orm import joinedload, undefer
 
 from porchlight.errors import NotFoundError
@@ -17,41 +18,65 @@ OWNER_QUERY = (
 )
 
 
-def build_lead_visibility(member: Member, *, is_deleted: bool = False) -> ColumnElement[bool]:
+class MemberPlaceholder(NamedTuple):
+    """Replaces the member in a statement that is built once and reused for every member."""
+
+    id: BindParameter[UUID]
+    business_id: BindParameter[UUID]
+    is_owner: BindParameter[bool]
+
+
+Viewer = Member | MemberPlaceholder
+VIEWER = MemberPlaceholder(
+    id=bindparam("viewer_id", type_=Uuid()),
+    business_id=bindparam("viewer_business_id", type_=Uuid()),
+    is_owner=bindparam("viewer_is_owner", type_=Boolean),
+)
+
+
+def build_viewer_parameters(member: Member) -> dict[str, object]:
+    """Return the parameters of a statement that contains VIEWER."""
+    return {
+        VIEWER.id.key: member.id,
+        VIEWER.business_id.key: member.business_id,
+        VIEWER.is_owner.key: member.is_owner,
+    }
+
+
+def build_lead_visibility(viewer: Viewer, *, is_deleted: bool = False) -> ColumnElement[bool]:
     """Return the WHERE clause for any query that selects from or joins `leads`."""
-    in_business = and_(
-        Lead.business_id == member.business_id,
+    return and_(
+        Lead.business_id == viewer.business_id,
+        (Lead.assignee_id == viewer.id) | viewer.is_owner,
         Lead.deleted_at.is_not(None) if is_deleted else Lead.deleted_at.is_(None),
     )
-    return in_business if member.is_owner else and_(in_business, Lead.assignee_id == member.id)
 
 
-def select_visible_leads(member: Member, *, is_deleted: bool = False) -> Select[Lead]:
-    return select(Lead).where(build_lead_visibility(member, is_deleted=is_deleted))
+def select_visible_leads(viewer: Viewer, *, is_deleted: bool = False) -> Select[Lead]:
+    return select(Lead).where(build_lead_visibility(viewer, is_deleted=is_deleted))
 
 
 def get_visible_lead(
     member: Member, lead_id: UUID, *, for_update: bool = False, is_deleted: bool = False
 ) -> Lead:
-    statement = select_visible_leads(member, is_deleted=is_deleted).where(Lead.id == lead_id)
-    if for_update:
-        statement = add_row_lock(statement).options(undefer(Lead.email_references))
-    lead = db.session.scalar(statement)
+    statement = _build_lead_query(for_update=for_update, is_deleted=is_deleted)
+    lead = db.session.scalar(statement, {"id": lead_id, **build_viewer_parameters(member)})
     if lead is None:
         raise NotFoundError("This lead is no longer available.")
     return lead
 
 
-def select_visible_members(member: Member) -> Select[Member]:
-    statement = select(Member).where(Member.business_id == member.business_id)
-    return statement if member.is_owner else statement.where(Member.id == member.id)
+def select_visible_members(viewer: Viewer) -> Select[Member]:
+    return select(Member).where(
+        Member.business_id == viewer.business_id, (Member.id == viewer.id) | viewer.is_owner
+    )
 
 
 def get_visible_member(member: Member, member_id: UUID, *, for_update: bool = False) -> Member:
     if member_id == member.id and not for_update:
         return member
-    statement = select_visible_members(member).where(Member.id == member_id)
-    visible_member = db.session.scalar(add_row_lock(statement) if for_update else statement)
+    parameters = {"id": member_id, **build_viewer_parameters(member)}
+    visible_member = db.session.scalar(_build_member_query(for_update=for_update), parameters)
     if visible_member is None:
         raise NotFoundError("This team member is no longer available.")
     return visible_member
@@ -96,6 +121,21 @@ def get_lead_viewer_ids(lead: Lead) -> set[UUID]:
     if lead.assignee.is_owner:
         return {lead.assignee.id}
     return {lead.assignee.id, _get_owner_id(lead.business_id)}
+
+
+@cache
+def _build_lead_query(*, for_update: bool, is_deleted: bool) -> Select[Lead]:
+    statement = select_visible_leads(VIEWER, is_deleted=is_deleted).filter_by(id=bindparam("id"))
+    if for_update:
+        return add_row_lock(statement, Lead).options(undefer(Lead.email_references))
+    return statement
+
+
+@cache
+def _build_member_query(*, for_update: bool) -> Select[Member]:
+    statement = select_visible_members(VIEWER).filter_by(id=bindparam("id"))
+    statement = statement.options(joinedload(Member.business))
+    return add_row_lock(statement, Member) if for_update else statement
 
 
 # A business never changes its owner, and each event about a staff member's lead needs this id.

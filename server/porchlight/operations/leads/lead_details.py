@@ -1,4 +1,5 @@
-from porchlight.models.lead import Lead, format_answer_value
+from porchlight.models import Lead
+from porchlight.models.answer import format_answer_value
 
 
 def list_lead_details(lead: Lead) -> list[tuple[str, str]]:

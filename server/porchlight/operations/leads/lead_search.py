@@ -3,7 +3,7 @@
 import re
 
 import phonenumbers
-from sqlalchemy import ColumnElement, and_, false, or_, true
+from sqlalchemy import ColumnElement, Text, and_, bindparam, false, or_, true
 
 from porchlight.characters import DASHES, MIDDLE_DOTS, normalize_unicode
 from porchlight.models.lead import Lead, normalize_search_text
@@ -15,11 +15,30 @@ LIKE_METACHARACTERS = re.compile(r"[\\%_]")
 MAX_NATIONAL_DIGIT_COUNT = 10
 
 
-def build_search_condition(search: str) -> ColumnElement[bool]:
-    """Match leads whose name, email, address or phone holds every word of `search`."""
+def split_search_terms(search: str) -> list[str]:
+    """Split `search` into words. A phone number with spaces stays one term."""
     search = DASHES.sub("-", normalize_unicode(search))
-    terms = [search] if PHONE_FRAGMENT.fullmatch(search) else search.replace(",", " ").split()
-    return and_(true(), *map(_build_term_condition, terms))
+    return [search] if PHONE_FRAGMENT.fullmatch(search) else search.replace(",", " ").split()
+
+
+def build_search_condition(term_count: int) -> ColumnElement[bool]:
+    """Match leads whose name, email, address or phone holds every term.
+
+    The terms are bound parameters, whose values come from `build_search_parameters`.
+    """
+    return and_(true(), *map(_build_term_condition, range(term_count)))
+
+
+def build_search_parameters(terms: list[str]) -> dict[str, str | None]:
+    parameters: dict[str, str | None] = {}
+    for index, term in enumerate(terms):
+        parameters[f"term_{index}"] = escape_like_pattern(term)
+        parameters[f"phone_digits_{index}"] = _find_phone_digits(term)
+    return parameters
+
+
+def escape_like_pattern(text: str) -> str:
+    return LIKE_METACHARACTERS.sub(r"\\\g<0>", text)
 
 
 def build_same_customer_condition(lead: Lead) -> ColumnElement[bool]:
@@ -30,14 +49,17 @@ def build_same_customer_condition(lead: Lead) -> ColumnElement[bool]:
     )
 
 
-def _build_term_condition(term: str) -> ColumnElement[bool]:
-    escaped_term = LIKE_METACHARACTERS.sub(r"\\\g<0>", term)
-    condition = Lead.search_text.contains(normalize_search_text(escaped_term))
+def _build_term_condition(index: int) -> ColumnElement[bool]:
+    return or_(
+        Lead.search_text.contains(normalize_search_text(bindparam(f"term_{index}", type_=Text))),
+        Lead.search_text.contains(bindparam(f"phone_digits_{index}")),
+    )
+
+
+def _find_phone_digits(term: str) -> str | None:
     # A name can contain a middle dot, so only the phone condition replaces it.
     phone = MIDDLE_DOTS.sub(".", term)
-    if PHONE_FRAGMENT.fullmatch(phone):
-        return condition | Lead.search_text.contains(_extract_national_digits(phone))
-    return condition
+    return _extract_national_digits(phone) if PHONE_FRAGMENT.fullmatch(phone) else None
 
 
 def _extract_national_digits(phone: str) -> str:

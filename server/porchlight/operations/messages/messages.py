@@ -13,7 +13,7 @@ from porchlight.integrations.email_rendering import EmailBody
 from porchlight.integrations.events import EventType
 from porchlight.models import Direction, Lead, Member, Message, MessageStatus, db
 from porchlight.operations.common.live_events import publish_message_event
-from porchlight.operations.common.pagination import Page, fetch_page
+from porchlight.operations.common.pagination import Page, Paginator
 from porchlight.operations.common.permissions import require_write_access
 from porchlight.operations.common.visibility import build_lead_visibility, get_visible_lead
 from porchlight.operations.emails.outbox import queue_customer_email
@@ -31,7 +31,7 @@ def list_messages(member: Member, lead_id: UUID, query: PageQuery) -> Page[Messa
         .where(Message.lead_id == lead.id)
         .options(joinedload(Message.author), selectinload(Message.attachments))
     )
-    return fetch_page(statement, query, Message.sent_at, Message.id)
+    return Paginator(statement, Message.sent_at, Message.id).fetch_models(query)
 
 
 def get_full_text(member: Member, message_id: UUID) -> str:

@@ -13,7 +13,6 @@ from porchlight.integrations.push import PushService
 from porchlight.models import (
     Attachment,
     AttachmentContent,
-    Conversation,
     Direction,
     Lead,
     Message,
@@ -43,33 +42,33 @@ def add_reply(push: PushService, lead: Lead, reply: Reply) -> None:
     message = _build_message(lead, reply)
     db.session.add(message)
     db.session.flush()
-    conversation = set_last_message(message)
+    set_last_message(message)
     publish_message_event(EventType.MESSAGE_RECEIVED, message)
     if reply.is_automatic:
         return
 
-    conversation.has_unread_reply = True
+    lead.has_unread_reply = True
     lead.awaiting_reply_since = None
     # A deleted lead keeps the reply in case it is restored, but causes no notification.
     if lead.deleted_at is None:
         clear_archive(lead)
         title = f"{lead.name} replied"
         notify_lead_recipient(push, lead, NotificationKind.REPLY, title=title, body=message.preview)
-        if conversation.unread_email_due_at is None:
-            conversation.unread_email_due_at = message.sent_at + UNREAD_EMAIL_DELAY
+        if lead.unread_email_due_at is None:
+            lead.unread_email_due_at = message.sent_at + UNREAD_EMAIL_DELAY
 
 
 def send_unread_reply_emails() -> None:
     statement = (
-        select(Conversation)
-        .where(Conversation.unread_email_due_at <= get_current_time())
+        select(Lead)
+        .where(Lead.unread_email_due_at <= get_current_time())
         .limit(UNREAD_EMAIL_BATCH_SIZE)
-        .with_for_update(skip_locked=True)
+        .with_for_update(key_share=True, skip_locked=True)
     )
-    for conversation in db.session.scalars(statement).all():
-        conversation.unread_email_due_at = None
-        if conversation.lead.deleted_at is None:
-            _queue_unread_reply_email(conversation)
+    for lead in db.session.scalars(statement).all():
+        lead.unread_email_due_at = None
+        if lead.deleted_at is None:
+            _queue_unread_reply_email(lead)
     db.session.commit()
 
 
@@ -107,8 +106,7 @@ def _build_attachment(lead: Lead, file: AttachedFile, order: int) -> Attachment:
     )
 
 
-def _queue_unread_reply_email(conversation: Conversation) -> None:
-    lead = conversation.lead
+def _queue_unread_reply_email(lead: Lead) -> None:
     unread_messages = db.session.scalars(
         select(Message)
         .where(Message.lead_id == lead.id, ~Message.read)

@@ -19,7 +19,7 @@ from porchlight.models import (
     UserSession,
     db,
 )
-from porchlight.operations.common.pagination import Page, fetch_page
+from porchlight.operations.common.pagination import Page, Paginator
 from porchlight.operations.common.visibility import select_visible_leads
 from porchlight.schemas.base import PageQuery
 
@@ -68,7 +68,8 @@ def list_pending_notifications(
         ~is_reminder_done,
         is_about_booking | visible_lead.exists(),
     )
-    return fetch_page(statement, query, Notification.created_at, Notification.id, is_ascending=True)
+    paginator = Paginator(statement, Notification.created_at, Notification.id, is_ascending=True)
+    return paginator.fetch_models(query)
 
 
 def record_receipts(member: Member, device: Device, notification_ids: list[UUID]) -> None:

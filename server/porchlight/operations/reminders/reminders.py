@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Select, select
-from sqlalchemy.orm import contains_eager, selectinload
+from sqlalchemy.orm import selectinload
 
 from porchlight.clock import get_current_time
 from porchlight.errors import ConflictError, InvalidFieldsError, NotFoundError
@@ -12,28 +12,35 @@ from porchlight.integrations.events import EventType
 from porchlight.integrations.push import PushService
 from porchlight.models import Lead, Member, Notification, NotificationKind, Plan, Reminder, db
 from porchlight.operations.common.live_events import publish_lead_event
-from porchlight.operations.common.pagination import Page, fetch_page
+from porchlight.operations.common.pagination import Page, Paginator
 from porchlight.operations.common.permissions import require_write_access
 from porchlight.operations.common.recipients import get_lead_recipient
+from porchlight.operations.common.records import Record, build_nested_record, list_schema_columns
 from porchlight.operations.common.visibility import build_lead_visibility, get_visible_lead
+from porchlight.operations.leads.lead_queries import OPEN_REMINDER_COLUMN
 from porchlight.operations.leads.stages import clear_reminder
-from porchlight.schemas.reminders import ReminderQuery
+from porchlight.schemas.leads import LeadResponse
+from porchlight.schemas.reminders import ReminderQuery, ReminderResponse
 
 SEND_BATCH_SIZE = 500
+LIST_COLUMNS = (
+    *list_schema_columns(Reminder, ReminderResponse),
+    build_nested_record(Lead, LeadResponse, OPEN_REMINDER_COLUMN).label("lead"),
+)
 
 
-def list_reminders(member: Member, query: ReminderQuery) -> Page[Reminder]:
+def list_reminders(member: Member, query: ReminderQuery) -> Page[Record]:
     """Return the open reminders of `member`, which for an owner include read-only staff's."""
     statement = (
-        _select_visible_reminders(member)
-        .where(~Reminder.done)
-        .options(contains_eager(Reminder.lead).contains_eager(Lead.open_reminder))
+        _select_visible_reminders(member).with_only_columns(*LIST_COLUMNS).where(~Reminder.done)
     )
     if not (member.is_owner and member.business.plan is Plan.FREE):
         statement = statement.where(Reminder.member_id == member.id)
     if query.is_upcoming_only:
         statement = statement.where(Reminder.due_at > get_current_time())
-    return fetch_page(statement, query, Reminder.due_at, Reminder.id, is_ascending=True)
+    return Paginator(statement, Reminder.due_at, Reminder.id, is_ascending=True).fetch_records(
+        query
+    )
 
 
 def set_reminder(member: Member, lead_id: UUID, due_at: datetime) -> Reminder:

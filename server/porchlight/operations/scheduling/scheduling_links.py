@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, load_only
 
 from porchlight.clock import get_current_time
 from porchlight.crypto import generate_token, hash_token
@@ -30,18 +30,24 @@ SCHEDULING_LINK_LIFETIME = timedelta(days=14)
 # Until an expired link is purged, its page can name the business to contact.
 EXPIRED_LINK_RETENTION = timedelta(days=90)
 
+# A page needs only these columns. Locking the lead for a change loads the others.
+LEAD_LOAD_OPTIONS = (
+    load_only(Lead.name, Lead.business_id, Lead.assignee_id, Lead.archive_reason, Lead.deleted_at),
+    joinedload(Lead.business),
+)
 SCHEDULING_LINK_QUERY = (
     select(SchedulingLink)
     .where(SchedulingLink.token_hash == bindparam("token_hash"))
     .options(
-        joinedload(SchedulingLink.lead).joinedload(Lead.business), joinedload(SchedulingLink.member)
+        joinedload(SchedulingLink.lead).options(*LEAD_LOAD_OPTIONS),
+        joinedload(SchedulingLink.member),
     )
 )
 BOOKING_BY_TOKEN_QUERY = (
     select(Booking)
     .join(BookingManagementLink)
     .where(BookingManagementLink.token_hash == bindparam("token_hash"))
-    .options(joinedload(Booking.lead).joinedload(Lead.business), joinedload(Booking.member))
+    .options(joinedload(Booking.lead).options(*LEAD_LOAD_OPTIONS), joinedload(Booking.member))
 )
 
 

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from porchlight.clock import get_current_time
 from porchlight.errors import ConflictError
@@ -18,6 +18,16 @@ from porchlight.operations.scheduling.scheduling_links import (
     require_valid_link,
 )
 
+UPCOMING_BOOKINGS_QUERY = (
+    select(Booking)
+    .where(
+        Booking.lead_id == bindparam("lead_id"),
+        Booking.status == BookingStatus.SCHEDULED,
+        Booking.end > bindparam("now"),
+    )
+    .order_by(Booking.start)
+)
+
 
 def find_link_slots(link: SchedulingLink) -> list[Interval]:
     return find_offered_slots(_get_link_member(link), link.duration_minutes)
@@ -29,12 +39,8 @@ def get_link_title(link: SchedulingLink) -> str | None:
 
 
 def find_upcoming_booking(lead: Lead) -> Booking | None:
-    statement = select(Booking).where(
-        Booking.lead_id == lead.id,
-        Booking.status == BookingStatus.SCHEDULED,
-        Booking.end > get_current_time(),
-    )
-    return db.session.scalar(statement.order_by(Booking.start).limit(1))
+    parameters = {"lead_id": lead.id, "now": get_current_time()}
+    return db.session.scalar(UPCOMING_BOOKINGS_QUERY, parameters)
 
 
 def book_slot(push: PushService, link: SchedulingLink, start: datetime) -> str:

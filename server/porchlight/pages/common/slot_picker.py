@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from functools import cached_property
 from zoneinfo import ZoneInfo
 
 from flask import request
@@ -29,7 +30,7 @@ class SlotPicker:
         starts = [slot.start for slot in self.slots]
         return self.requested_start is not None and self.requested_start not in starts
 
-    @property
+    @cached_property
     def week_dates(self) -> list[date]:
         monday = self.selected_date - timedelta(days=self.selected_date.weekday())
         return [monday + timedelta(days=offset) for offset in range(7)]

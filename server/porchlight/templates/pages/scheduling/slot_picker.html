@@ -1,9 +1,11 @@
 {% from "pages/scheduling/macros.html" import render_contact_instruction %}
 
+{% set page_url = url_for(page_endpoint, token=token) %}
+
 {% macro render_week_link(label, day, icon_path) %}
   {% set icon %}<svg viewBox="0 0 24 24" aria-hidden="true"><path d="{{ icon_path }}"/></svg>{% endset %}
   {% if day %}
-    <a class="week-link" href="{{ url_for(page_endpoint, token=token, date=day) }}" aria-label="{{ label }}">{{ icon }}</a>
+    <a class="week-link" href="{{ page_url }}&amp;date={{ day }}" aria-label="{{ label }}">{{ icon }}</a>
   {% else %}
     <span class="week-link">{{ icon }}</span>
   {% endif %}
@@ -29,14 +31,14 @@
       {% for day in picker.week_dates %}
         {% set content %}{{ day.strftime("%a") }} <strong>{{ day.day }}</strong>{% endset %}
         {% if day in picker.slots_by_date %}
-          <a class="day" href="{{ url_for(page_endpoint, token=token, date=day) }}"{% if day == picker.selected_date %} aria-current="date"{% endif %}>{{ content }}</a>
+          <a class="day" href="{{ page_url }}&amp;date={{ day }}"{% if day == picker.selected_date %} aria-current="date"{% endif %}>{{ content }}</a>
         {% else %}
           <a class="day" role="link" aria-disabled="true">{{ content }}</a>
         {% endif %}
       {% endfor %}
     </div>
   </nav>
-  <form method="post" action="{{ url_for(page_endpoint, token=token) }}">
+  <form method="post" action="{{ page_url }}">
     <div class="slot-grid" role="group" aria-label="Times on {{ picker.selected_date | format_day }}">
       {% for slot in picker.slots %}
         <input id="slot-{{ loop.index }}" type="radio" name="start" value="{{ slot.start.isoformat() }}" required{% if slot.start == picker.requested_start %} checked{% endif %}>
