@@ -15,6 +15,7 @@ wsgi_app = "porchlight.wsgi:app"
 
 
 def post_worker_init(_worker: object) -> None:
+    gc.collect()
     # A full garbage collection over the imported modules would stall every open request.
     gc.freeze()
     # With the default threshold of 700 objects, one page of leads triggers several collections.

@@ -11,6 +11,7 @@ from sqlalchemy.exc import OperationalError
 from dev.databases import create_database_if_missing, drop_database
 from dev.demo import seed_demo_business
 from dev.wsgi import app, settings
+from porchlight.database import register_migrations
 
 
 def prepare_redis(*, should_reset: bool) -> None:
@@ -31,6 +32,7 @@ def prepare_database(*, should_reset: bool) -> None:
     except OperationalError as error:
         url, reason = make_url(settings.database_url), str(error.orig).splitlines()[0]
         sys.exit(f"Cannot reach PostgreSQL at {url}; start it or set DATABASE_URL. {reason}")
+    register_migrations(app)
     with app.app_context():
         upgrade()
         seed_demo_business()

@@ -1,4 +1,4 @@
-from pathlib import Path
+import os
 
 from flask import Flask
 from jinja2 import StrictUndefined
@@ -7,18 +7,17 @@ from werkzeug.utils import find_modules, import_string
 
 from porchlight.api.common.openapi import print_openapi_document
 from porchlight.compression import compress_response
-from porchlight.database import register_database
+from porchlight.database import register_database, register_migrations
 from porchlight.error_handlers import register_error_handlers
-from porchlight.extensions import limiter, migrate, sock
+from porchlight.extensions import limiter, sock
+from porchlight.integrations.event_subscriber import EventSubscriber
 from porchlight.integrations.events import create_event_client
 from porchlight.integrations.redis_dispatch import REDIS_TIMEOUT_SECONDS
 from porchlight.integrations.task_queue import create_celery_app
-from porchlight.models import db
 from porchlight.response_headers import add_default_headers
 from porchlight.services import Services
 from porchlight.settings import Settings
 
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # Every module directly inside these packages defines `blueprint`.
 BLUEPRINT_PACKAGES = ("porchlight.api", "porchlight.pages", "porchlight.commands")
 MAX_REQUEST_BYTES = 1024 * 1024
@@ -41,15 +40,18 @@ def create_app(settings: Settings, services: Services) -> Flask:
     )
     app.jinja_options = {"undefined": StrictUndefined, "trim_blocks": True, "lstrip_blocks": True}
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
+    event_client = create_event_client(settings)
     app.extensions.update(
         settings=settings,
         services=services,
-        event_client=create_event_client(settings),
+        event_client=event_client,
+        event_subscriber=EventSubscriber(event_client),
         celery=create_celery_app(app, settings),
     )
 
     register_database(app, settings.database_url)
-    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    if os.environ.get("FLASK_RUN_FROM_CLI"):
+        register_migrations(app)
     limiter.init_app(app)
     sock.init_app(app)
 

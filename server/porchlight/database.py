@@ -1,6 +1,7 @@
 """Configures the database connections, and ends the transaction of each request."""
 
 from http import HTTPStatus
+from pathlib import Path
 from typing import Any
 
 from flask import Flask, Response, request
@@ -15,6 +16,7 @@ from porchlight.models import db
 
 CONNECT_TIMEOUT_SECONDS = 5
 HAS_COMMITTED_KEY = "has_committed"
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
 def register_database(app: Flask, database_url: str) -> None:
@@ -31,6 +33,13 @@ def register_database(app: Flask, database_url: str) -> None:
         event.listen(db.engine, "do_execute", _execute_unprepared)
     app.after_request(_commit_read_transaction)
     app.teardown_appcontext(_close_session)
+
+
+def register_migrations(app: Flask) -> None:
+    # Imported here, because Alembic would add 10 MB to every web worker.
+    from flask_migrate import Migrate
+
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
 
 
 def _execute_unprepared(

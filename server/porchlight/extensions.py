@@ -4,7 +4,6 @@ from ipaddress import IPv6Address, IPv6Network
 
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
-from flask_migrate import Migrate
 from flask_sock import Sock
 
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
@@ -21,7 +20,6 @@ def get_rate_limit_key() -> str:
     return str(ipv6_address.ipv4_mapped or network)
 
 
-migrate = Migrate()
 sock = Sock()
 limiter = Limiter(
     get_rate_limit_key,

@@ -12,6 +12,7 @@ from sqlalchemy import make_url
 from dev.databases import create_database_if_missing, drop_database
 from dev.settings import DEFAULT_ENVIRONMENT
 from porchlight.app import create_app
+from porchlight.database import register_migrations
 from porchlight.models import Stage, db
 from porchlight.services import create_production_services
 from porchlight.settings import Settings
@@ -67,6 +68,7 @@ def app(settings):
     app.testing = True
     app.test_client_class = IsolatedClient
     app.extensions["celery"].loader.import_default_modules()
+    register_migrations(app)
     with app.app_context():
         upgrade()
     return app

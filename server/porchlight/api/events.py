@@ -1,5 +1,6 @@
 """The WebSocket that forwards a member's live events."""
 
+from queue import Empty
 from uuid import UUID
 
 from flask import Blueprint, request
@@ -9,7 +10,8 @@ from simple_websocket import Server
 
 from porchlight.errors import UnauthenticatedError
 from porchlight.extensions import sock
-from porchlight.integrations.events import EventType, LiveEvent, subscribe_to_events
+from porchlight.integrations.event_subscriber import get_event_subscriber
+from porchlight.integrations.events import EventType, LiveEvent
 from porchlight.models import db
 from porchlight.operations.accounts.sessions import authenticate_token
 from porchlight.schemas.events import AuthenticationFrame
@@ -41,17 +43,20 @@ def stream_events(socket: Server) -> None:
 
 
 def _forward_events(socket: Server, token: str) -> None:
-    with subscribe_to_events(_authenticate_member(token)) as subscription:
+    with get_event_subscriber().subscribe_member(_authenticate_member(token)) as frames:
         socket.send(READY_FRAME)
         while socket.connected:
-            # The timeout lets the loop notice a closed socket on an idle channel.
-            message = subscription.get_message(timeout=1)
-            if message is None:
+            try:
+                # The timeout lets the loop notice a closed socket on an idle channel.
+                frame = frames.get(timeout=1)
+            except Empty:
                 continue
-            if message["data"] == SESSION_REVOKED_FRAME:
+            if frame is None:
+                raise RedisError("The subscription has ended")
+            if frame == SESSION_REVOKED_FRAME:
                 _authenticate_member(token)
             else:
-                socket.send(message["data"])
+                socket.send(frame)
 
 
 def _authenticate_member(token: str) -> UUID:

@@ -1,62 +1,19 @@
-"""Describes an outgoing email, and renders it as a MIME message with text and HTML parts."""
+"""Renders an outgoing email as a MIME message with text and HTML parts."""
 
-from datetime import datetime
 from email import policy
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import format_datetime
-from uuid import uuid4
 
 import css_inline
 from flask import render_template
-from pydantic import BaseModel, ConfigDict, Field
 
-from porchlight.clock import get_current_time
-from porchlight.integrations.icalendar_file import CalendarAttachment, render_icalendar_file
+from porchlight.integrations.email_content import Email
+from porchlight.integrations.icalendar_file import render_icalendar_file
 from porchlight.settings import get_settings
 
 # With the default line length of 78, a long Message-ID is encoded and the thread breaks.
 MAIL_POLICY = policy.SMTP.clone(max_line_length=998, cte_type="7bit")
-
-
-def generate_message_id() -> str:
-    return f"<{uuid4().hex}@{get_settings().mail_domain}>"
-
-
-class EmailLink(BaseModel):
-    label: str
-    url: str
-
-
-class EmailBody(BaseModel):
-    """The blocks of an email, in display order. Without a heading it renders as a plain letter."""
-
-    heading: str | None = None
-    paragraphs: list[str] = []
-    details: list[tuple[str, str]] = []
-    button: EmailLink | None = None
-    footnote: str | None = None
-    calendar_attachment: CalendarAttachment | None = None
-
-
-class Email(BaseModel):
-    # A logged validation error must not show a token or a message body.
-    model_config = ConfigDict(hide_input_in_errors=True)
-
-    recipient: str
-    subject: str
-    body: EmailBody
-    sender_name: str = "Porchlight"
-    # The From address and the envelope sender. None selects notifications@MAIL_DOMAIN.
-    sender_address: str | None = None
-    sender_phone: str | None = None
-    privacy_policy_url: str | None = None
-    reply_to: str | None = None
-    message_id: str = Field(default_factory=generate_message_id)
-    # The Date header. A retried email keeps it, so that mail clients sort the thread correctly.
-    created_at: datetime = Field(default_factory=get_current_time)
-    references: list[str] = []
-    is_automatic: bool = True
 
 
 def render_email(email: Email) -> EmailMessage:

@@ -6,11 +6,13 @@ from uuid import UUID
 
 from flask import current_app
 from redis import Redis
-from redis.client import PubSub
 
 from porchlight.integrations.redis_dispatch import REDIS_TIMEOUT_SECONDS, get_commit_pipeline
 from porchlight.schemas.base import ResponseSchema
 from porchlight.settings import Settings
+
+CHANNEL_PREFIX = "events:"
+HEALTH_CHECK_INTERVAL_SECONDS = 30
 
 
 class EventType(StrEnum):
@@ -38,28 +40,20 @@ class LiveEvent(ResponseSchema):
 
 def create_event_client(settings: Settings) -> Redis:
     return Redis.from_url(
-        str(settings.redis_url), socket_timeout=REDIS_TIMEOUT_SECONDS, decode_responses=True
+        str(settings.redis_url),
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+        health_check_interval=HEALTH_CHECK_INTERVAL_SECONDS,
+        decode_responses=True,
     )
 
 
 def publish_event(member_ids: Iterable[UUID], event: LiveEvent) -> None:
     """Send `event` to each of `member_ids` once the current transaction commits."""
-    pipeline = get_commit_pipeline(_get_event_client())
+    pipeline = get_commit_pipeline(current_app.extensions["event_client"])
     frame = event.serialize_frame()
     for member_id in set(member_ids):
-        pipeline.publish(_build_channel_name(member_id), frame)
+        pipeline.publish(build_channel_name(member_id), frame)
 
 
-def subscribe_to_events(member_id: UUID) -> PubSub:
-    subscription = PubSub(_get_event_client().connection_pool, ignore_subscribe_messages=True)
-    subscription.subscribe(_build_channel_name(member_id))  # type: ignore[no-untyped-call]
-    return subscription
-
-
-def _get_event_client() -> Redis:
-    client: Redis = current_app.extensions["event_client"]
-    return client
-
-
-def _build_channel_name(member_id: UUID) -> str:
-    return f"events:{member_id}"
+def build_channel_name(member_id: UUID) -> str:
+    return f"{CHANNEL_PREFIX}{member_id}"

@@ -1,27 +1,11 @@
 """Renders the iCalendar (RFC 5546) attachment of a customer's booking email."""
 
-from datetime import UTC, datetime
-from typing import Literal
-from uuid import UUID
+from datetime import UTC
 
 from icalendar import Calendar, Event
-from pydantic import BaseModel
 
 from porchlight.clock import get_current_time
-
-
-class CalendarAttachment(BaseModel):
-    method: Literal["REQUEST", "CANCEL"]
-    uid: UUID
-    sequence: int
-    start: datetime
-    end: datetime
-    summary: str
-    location: str | None
-    organizer_name: str
-    organizer_email: str
-    attendee_name: str
-    attendee_email: str
+from porchlight.integrations.email_content import CalendarAttachment
 
 
 def render_icalendar_file(attachment: CalendarAttachment) -> str:

@@ -4,7 +4,7 @@ import pytest
 from aiosmtpd.smtp import SMTP
 from sqlalchemy import update
 
-from porchlight.integrations.email_rendering import Email, EmailBody
+from porchlight.integrations.email_content import Email, EmailBody
 from porchlight.integrations.task_queue import TaskName
 from porchlight.models import OutgoingEmail, db
 from porchlight.operations.emails.outbox import queue_email

@@ -1,14 +1,18 @@
 import json
 from contextlib import contextmanager
 
-from porchlight.integrations.events import subscribe_to_events
+from flask import current_app
+
+from porchlight.integrations.events import build_channel_name
 
 
 @contextmanager
 def capture_events(member):
     """Yield a list that holds, after the block, the events published to `member` inside it."""
     events = []
-    with subscribe_to_events(member.id) as subscription:
+    client = current_app.extensions["event_client"]
+    with client.pubsub(ignore_subscribe_messages=True) as subscription:
+        subscription.subscribe(build_channel_name(member.id))
         read_events(subscription)
         yield events
         events.extend(read_events(subscription))

@@ -8,13 +8,8 @@ from http import HTTPStatus
 from typing import TYPE_CHECKING
 from zoneinfo import ZoneInfo
 
-from google_auth_httplib2 import AuthorizedHttp
-from googleapiclient.discovery import build
 from googleapiclient.errors import HttpError
-from googleapiclient.http import HttpRequest
-from httplib2 import Http
 
-from porchlight.integrations.google_calendar.errors import translate_errors
 from porchlight.integrations.google_calendar.events import (
     is_busy_event,
     parse_event_interval,
@@ -22,16 +17,15 @@ from porchlight.integrations.google_calendar.events import (
 )
 from porchlight.integrations.google_calendar.interface import CalendarClient, CalendarEvent
 from porchlight.integrations.google_calendar.oauth import (
-    HTTP_TIMEOUT_SECONDS,
     GoogleConfig,
     GoogleOAuthClient,
-    get_credentials,
 )
 from porchlight.intervals import Interval
 from porchlight.settings import Settings
 
 if TYPE_CHECKING:
     from googleapiclient._apis.calendar.v3 import CalendarResource, Event
+    from googleapiclient.http import HttpRequest
 
 CALENDAR_ID = "primary"
 MISSING_EVENT_STATUSES = (HTTPStatus.NOT_FOUND, HTTPStatus.GONE)
@@ -89,19 +83,11 @@ class GoogleCalendarClient(GoogleOAuthClient):
 
     @contextmanager
     def _open_events(self, refresh_token: str) -> Iterator[CalendarResource.EventsResource]:
-        # httplib2 is not thread-safe, so each call creates its own Http.
-        http = AuthorizedHttp(
-            get_credentials(self.config, refresh_token), http=Http(timeout=HTTP_TIMEOUT_SECONDS)
-        )
-        service = build(
-            "calendar",
-            "v3",
-            http=http,
-            static_discovery=True,
-            client_options={"api_endpoint": self.config.calendar_url},
-        )
-        with translate_errors(), service:
-            yield service.events()
+        # Imported here, because only tasks call the API, and it would add 9 MB to a web worker.
+        from porchlight.integrations.google_calendar.transport import open_calendar_api
+
+        with open_calendar_api(self.config, refresh_token) as api:
+            yield api.events()
 
 
 def _try_request(request: HttpRequest, *expected_error_statuses: HTTPStatus) -> bool:

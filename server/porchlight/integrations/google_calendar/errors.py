@@ -8,7 +8,6 @@ from http.client import HTTPException
 
 from google.auth.exceptions import RefreshError, TransportError
 from googleapiclient.errors import HttpError
-from httplib2 import HttpLib2Error
 from oauthlib.oauth2 import OAuth2Error
 
 from porchlight.integrations.google_calendar.interface import CalendarError, CalendarErrorKind
@@ -34,7 +33,7 @@ def translate_errors() -> Iterator[None]:
         raise _build_oauth_error(_get_refresh_error_code(error)) from error
     except OAuth2Error as error:
         raise _build_oauth_error(error.error) from error
-    except (OSError, HTTPException, HttpLib2Error, TransportError) as error:
+    except (OSError, HTTPException, TransportError) as error:
         raise CalendarError(CalendarErrorKind.TRANSIENT, type(error).__name__) from error
 
 

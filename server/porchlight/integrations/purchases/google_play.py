@@ -1,18 +1,14 @@
 """Reads and acknowledges subscription purchases through the Google Play Developer API."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import datetime
 from http import HTTPStatus
-from http.client import HTTPException
 from typing import TYPE_CHECKING
+from urllib.parse import quote
 
-import httplib2
 from google.auth.credentials import Credentials
 from google.auth.exceptions import GoogleAuthError
-from google_auth_httplib2 import AuthorizedHttp
-from googleapiclient.discovery import build
-from googleapiclient.errors import HttpError
+from google.auth.transport.requests import AuthorizedSession
+from requests import RequestException, Response
 
 from porchlight.clock import get_current_time
 from porchlight.integrations.purchases.interface import (
@@ -25,10 +21,7 @@ from porchlight.models import Store
 from porchlight.settings import Settings
 
 if TYPE_CHECKING:
-    from googleapiclient._apis.androidpublisher.v3 import (
-        AndroidPublisherResource,
-        SubscriptionPurchaseV2,
-    )
+    from googleapiclient._apis.androidpublisher.v3 import SubscriptionPurchaseV2
 
 GOOGLE_PLAY_API_URL = "https://androidpublisher.googleapis.com/"
 GOOGLE_PLAY_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
@@ -44,42 +37,36 @@ ENTITLED_STATES = {
 
 class GooglePlayClient:
     def __init__(self, settings: Settings, credentials: Credentials, api_url: str) -> None:
-        self._package_name = settings.store_application_id
+        package_name = settings.store_application_id
+        self._purchases_url = f"{api_url}androidpublisher/v3/applications/{package_name}/purchases"
         self._product_id = settings.store_product_id
         self._credentials = credentials
-        self._api_url = api_url
 
     def verify_purchase(self, purchase_token: str) -> VerifiedPurchase:
-        with self._open_api() as api:
-            subscriptions = api.purchases().subscriptionsv2()
-            request = subscriptions.get(packageName=self._package_name, token=purchase_token)
-            return self._parse_subscription(purchase_token, request.execute())
+        path = f"subscriptionsv2/tokens/{quote(purchase_token, safe='')}"
+        return self._parse_subscription(purchase_token, self._send_request("GET", path).json())
 
     def acknowledge_purchase(self, purchase_token: str) -> None:
-        with self._open_api() as api:
-            api.purchases().subscriptions().acknowledge(
-                packageName=self._package_name,
-                subscriptionId=self._product_id,
-                token=purchase_token,
-                body={},
-            ).execute()
+        path = f"subscriptions/{self._product_id}/tokens/{quote(purchase_token, safe='')}"
+        self._send_request("POST", f"{path}:acknowledge", body={})
 
-    @contextmanager
-    def _open_api(self) -> Iterator["AndroidPublisherResource"]:
-        """Yield a client with its own connection, because httplib2 is not thread-safe."""
-        http = AuthorizedHttp(self._credentials, httplib2.Http(timeout=REQUEST_TIMEOUT_SECONDS))
-        options = {"api_endpoint": self._api_url}
+    def _send_request(self, method: str, path: str, body: object = None) -> Response:
+        url = f"{self._purchases_url}/{path}"
         try:
-            with build("androidpublisher", "v3", http=http, client_options=options) as api:
-                yield api
-        except HttpError as error:
-            # The text of an HttpError holds the request URL, and so the purchase token.
-            message = f"Google Play answered with status {error.resp.status}"
-            if error.resp.status in INVALID_TOKEN_STATUSES:
-                raise InvalidPurchaseError(message) from None
-            raise StoreUnavailableError(message) from None
-        except (GoogleAuthError, httplib2.HttpLib2Error, HTTPException, OSError) as error:
-            raise StoreUnavailableError(f"Google Play request failed: {error}") from error
+            with AuthorizedSession(self._credentials) as session:
+                response: Response = session.request(
+                    method, url, json=body, timeout=REQUEST_TIMEOUT_SECONDS
+                )
+        except (GoogleAuthError, RequestException) as error:
+            # The text of the error holds the request URL, and so the purchase token.
+            raise StoreUnavailableError(f"Google Play request raised {type(error)}") from None
+
+        message = f"Google Play answered with status {response.status_code}"
+        if response.status_code in INVALID_TOKEN_STATUSES:
+            raise InvalidPurchaseError(message)
+        if not response.ok:
+            raise StoreUnavailableError(message)
+        return response
 
     def _parse_subscription(
         self, purchase_token: str, subscription: "SubscriptionPurchaseV2"

@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
-from porchlight.integrations.email_rendering import Email, EmailBody, EmailLink
+from porchlight.integrations.email_content import Email, EmailBody, EmailLink
 from porchlight.models import TokenPurpose
 from porchlight.operations.accounts.email_tokens import add_email_token
 from porchlight.operations.emails.outbox import queue_email

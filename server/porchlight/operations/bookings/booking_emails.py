@@ -7,8 +7,7 @@ from sqlalchemy.orm import contains_eager
 
 from porchlight.clock import get_current_time
 from porchlight.formatting import format_day_and_time, format_duration
-from porchlight.integrations.email_rendering import EmailBody, EmailLink
-from porchlight.integrations.icalendar_file import CalendarAttachment
+from porchlight.integrations.email_content import CalendarAttachment, EmailBody, EmailLink
 from porchlight.models import ArchiveReason, Booking, BookingStatus, db
 from porchlight.operations.emails.outbox import build_reply_address, queue_customer_email
 from porchlight.operations.scheduling.scheduling_links import create_booking_management_url

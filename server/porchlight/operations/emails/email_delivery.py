@@ -11,7 +11,8 @@ from sqlalchemy.orm import aliased
 
 from porchlight.clock import get_current_time
 from porchlight.crypto import decrypt_text
-from porchlight.integrations.email_rendering import Email, render_email
+from porchlight.integrations.email_content import Email
+from porchlight.integrations.email_rendering import render_email
 from porchlight.integrations.push import PushService
 from porchlight.integrations.smtp import DeliveryError, send_message
 from porchlight.integrations.task_queue import TaskName

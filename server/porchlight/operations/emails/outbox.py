@@ -3,7 +3,7 @@
 from uuid import uuid4
 
 from porchlight.crypto import encrypt_text
-from porchlight.integrations.email_rendering import Email, EmailBody, EmailLink
+from porchlight.integrations.email_content import Email, EmailBody, EmailLink
 from porchlight.integrations.task_queue import TaskName, enqueue_task
 from porchlight.models import Lead, Member, Message, OutgoingEmail, db
 from porchlight.settings import get_settings

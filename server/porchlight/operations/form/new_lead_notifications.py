@@ -5,7 +5,7 @@ from datetime import timedelta
 from sqlalchemy.dialects.postgresql import insert
 
 from porchlight.clock import get_current_time
-from porchlight.integrations.email_rendering import EmailBody
+from porchlight.integrations.email_content import EmailBody
 from porchlight.integrations.events import EventType
 from porchlight.integrations.push import PushService
 from porchlight.models import Acknowledgement, Lead, NotificationKind, db

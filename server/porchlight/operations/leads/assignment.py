@@ -3,7 +3,7 @@
 from sqlalchemy import update
 
 from porchlight.clock import get_current_time
-from porchlight.integrations.email_rendering import EmailBody
+from porchlight.integrations.email_content import EmailBody
 from porchlight.integrations.events import EventType, LiveEvent, publish_event
 from porchlight.integrations.push import PushService
 from porchlight.models import Lead, Member, NotificationKind, Reminder, db

@@ -38,6 +38,7 @@ STAGE_COUNTS_QUERY = (
     select(Lead.stage, func.count())
     .where(build_lead_visibility(VIEWER), Lead.archived_at.is_(None))
     .group_by(Lead.stage)
+    .execution_options(prepare=False)
 )
 
 

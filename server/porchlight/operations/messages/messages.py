@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload, selectinload
 
 from porchlight.clock import get_current_time
 from porchlight.errors import ConflictError, NotFoundError, RateLimitError
-from porchlight.integrations.email_rendering import EmailBody
+from porchlight.integrations.email_content import EmailBody
 from porchlight.integrations.events import EventType
 from porchlight.models import Direction, Lead, Member, Message, MessageStatus, db
 from porchlight.operations.common.live_events import publish_message_event

@@ -5,7 +5,7 @@ from datetime import timedelta
 from sqlalchemy import exists, select
 
 from porchlight.clock import get_current_time
-from porchlight.integrations.email_rendering import EmailBody
+from porchlight.integrations.email_content import EmailBody
 from porchlight.integrations.events import EventType
 from porchlight.integrations.inbound_email.content import AttachedFile
 from porchlight.integrations.inbound_email.replies import Reply

@@ -8,7 +8,7 @@ from sqlalchemy import Select, false, select
 from porchlight.clock import get_current_time
 from porchlight.crypto import hash_token
 from porchlight.errors import ConflictError, NotFoundError
-from porchlight.integrations.email_rendering import Email, EmailBody
+from porchlight.integrations.email_content import Email, EmailBody
 from porchlight.models import Member, MemberStatus, User, db
 from porchlight.operations.accounts.email_verification import claim_email_address
 from porchlight.operations.accounts.sessions import add_session

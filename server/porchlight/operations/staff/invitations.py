@@ -6,7 +6,7 @@ from uuid import UUID
 from porchlight.clock import get_current_time
 from porchlight.crypto import generate_token, hash_token
 from porchlight.errors import ConflictError, InvalidFieldsError
-from porchlight.integrations.email_rendering import Email, EmailBody, EmailLink
+from porchlight.integrations.email_content import Email, EmailBody, EmailLink
 from porchlight.models import Member, MemberStatus, Role, db
 from porchlight.operations.common.live_events import publish_account_updated
 from porchlight.operations.common.permissions import require_owner, require_pro
