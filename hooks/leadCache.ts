@@ -3,20 +3,16 @@ import type { QueryClient } from '@tanstack/react-query';
 import { compareDesc, isAfter } from 'date-fns';
 
 import { STAGES } from '@/constants/stages';
-import { conversationQueryKeys, leadQueryKeys, reminderQueryKeys } from '@/hooks/queryKeys';
+import { leadQueryKeys, reminderQueryKeys } from '@/hooks/queryKeys';
 import { getCachedItems, type PagedData } from '@/hooks/usePagedQuery';
-import type { Conversation, Lead, LeadCounts, ReminderWithLead, Stage } from '@/types/api';
+import type { Lead, LeadCounts, ReminderWithLead, Stage } from '@/types/api';
 
 /** Returns the most recently updated copy of the lead. On a tie, its own query's copy wins. */
 export function findCachedLead(queryClient: QueryClient, leadId: string): Lead | undefined {
-  const itemsWithLead = [
-    ...getCachedItems<Conversation>(queryClient, conversationQueryKeys.list({})),
-    ...getCachedItems<ReminderWithLead>(queryClient, reminderQueryKeys.all),
-  ];
   const leads = [
     queryClient.getQueryData<Lead>(leadQueryKeys.detail(leadId)),
     ...getCachedItems<Lead>(queryClient, leadQueryKeys.lists()),
-    ...itemsWithLead.map(({ lead }) => lead),
+    ...getCachedItems<ReminderWithLead>(queryClient, reminderQueryKeys.all).map(({ lead }) => lead),
   ];
   return leads
     .filter((lead): lead is Lead => lead?.id === leadId)

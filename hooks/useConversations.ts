@@ -1,7 +1,7 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, usePrefetchInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { conversationQueryKeys, messageQueryKeys } from '@/hooks/queryKeys';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { buildInfiniteQueryOptions, usePagedQuery } from '@/hooks/usePagedQuery';
 import { fetchConversations, fetchUnreadCount } from '@/services/api/conversations';
 import { fetchMessages } from '@/services/api/messages';
 import type { ConversationQuery } from '@/types/api';
@@ -27,6 +27,11 @@ export function useConversations(filters: ConversationFilters) {
     ...getConversationListOptions(filters),
     placeholderData: filters.search ? keepPreviousData : undefined,
   });
+}
+
+/** Starts loading the thread, whose component mounts only once the lead has loaded. */
+export function usePrefetchThread(leadId: string): void {
+  usePrefetchInfiniteQuery(buildInfiniteQueryOptions(getThreadOptions(leadId)));
 }
 
 export function useUnreadCount(): number {

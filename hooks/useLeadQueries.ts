@@ -28,14 +28,17 @@ export function getLeadListOptions(filters: LeadFilters) {
   };
 }
 
+export function getLeadOptions(leadId: string) {
+  return { queryKey: leadQueryKeys.detail(leadId), queryFn: () => fetchLead(leadId) };
+}
+
 /** Starts from the copy in any cached list, so that the lead also opens offline. */
 export function useLead(leadId: string) {
   const queryClient = useQueryClient();
   const queuedStages = useQueuedStages();
 
   return useQuery({
-    queryKey: leadQueryKeys.detail(leadId),
-    queryFn: () => fetchLead(leadId),
+    ...getLeadOptions(leadId),
     initialData: () => findCachedLead(queryClient, leadId),
     initialDataUpdatedAt: 0,
     select: (lead) => applyQueuedStage(findCachedLead(queryClient, leadId) ?? lead, queuedStages),

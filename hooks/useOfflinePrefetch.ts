@@ -1,12 +1,14 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { isBefore } from 'date-fns';
 import { useEffect } from 'react';
 
 import { STAGES } from '@/constants/stages';
+import { findCachedLead } from '@/hooks/leadCache';
 import { getUpcomingBookingsOptions } from '@/hooks/useBookings';
 import { getConversationListOptions, getThreadOptions } from '@/hooks/useConversations';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { getLeadListOptions } from '@/hooks/useLeadQueries';
+import { getLeadListOptions, getLeadOptions } from '@/hooks/useLeadQueries';
 import { useMembers } from '@/hooks/useMembers';
 import { useMessageTemplates } from '@/hooks/useMessageTemplates';
 import {
@@ -41,23 +43,34 @@ async function prefetchOfflineData(queryClient: QueryClient): Promise<void> {
   await Promise.allSettled([
     ...STAGES.map((stage) => fetchList(queryClient, getLeadListOptions({ stage }))),
     fetchList(queryClient, getUpcomingBookingsOptions()),
-    prefetchRecentThreads(queryClient),
   ]);
+  // This runs second, because the lists above already hold most of its leads.
+  await Promise.allSettled([prefetchRecentConversations(queryClient)]);
 }
 
-async function prefetchRecentThreads(queryClient: QueryClient): Promise<void> {
+async function prefetchRecentConversations(queryClient: QueryClient): Promise<void> {
   const conversations = await fetchList(queryClient, getConversationListOptions({}));
-  // Sequential requests leave bandwidth for the queries of the visible screen.
+  // One conversation at a time leaves bandwidth for the queries of the visible screen.
   for (const conversation of conversations.slice(0, RECENT_THREAD_COUNT)) {
-    if (isLastMessageCached(queryClient, conversation)) continue;
-    await fetchList(queryClient, getThreadOptions(conversation.lead.id), { staleTime: 0 });
+    await Promise.all([
+      prefetchLead(queryClient, conversation),
+      prefetchThread(queryClient, conversation),
+    ]);
   }
 }
 
-function isLastMessageCached(queryClient: QueryClient, { lead, lastMessage }: Conversation) {
-  return getCachedItems<Message>(queryClient, getThreadOptions(lead.id).queryKey).some(
+async function prefetchLead(queryClient: QueryClient, { lead }: Conversation) {
+  const cachedLead = findCachedLead(queryClient, lead.id);
+  if (cachedLead && !isBefore(cachedLead.updatedAt, lead.updatedAt)) return;
+  await queryClient.query({ ...getLeadOptions(lead.id), staleTime: 0 });
+}
+
+async function prefetchThread(queryClient: QueryClient, { lead, lastMessage }: Conversation) {
+  const options = getThreadOptions(lead.id);
+  const isLastMessageCached = getCachedItems<Message>(queryClient, options.queryKey).some(
     ({ id, status }) => id === lastMessage.id && status === lastMessage.status,
   );
+  if (!isLastMessageCached) await fetchList(queryClient, options, { staleTime: 0 });
 }
 
 function fetchList<Item>(

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { setDeviceConnected } from '@/test/device';
+import { buildLead } from '@/test/factories/leads';
 import { buildConversation, buildMessage, summarizeMessage } from '@/test/factories/messages';
 import { buildPage, mockApi } from '@/test/mockApi';
 import { renderApp } from '@/test/renderApp';
@@ -12,6 +13,7 @@ function renderInbox(conversations: Conversation[] = [buildConversation()]) {
   mockApi
     .onGet('/conversations')
     .reply(({ params }) => [200, buildPage(params.isUnread || params.search ? [] : conversations)]);
+  mockApi.onGet('/leads/lead-1').reply(200, buildLead());
   return renderApp({ path: 'inbox' });
 }
 

@@ -43,9 +43,10 @@ export function summarizeMessage(message: Message): MessageSummary {
 }
 
 export function buildConversation(overrides: Partial<Conversation> = {}): Conversation {
+  const { id, name, stage, updatedAt } = buildLead();
   return {
-    id: 'conversation-1',
-    lead: buildLead(),
+    id,
+    lead: { id, name, stage, updatedAt },
     lastMessage: summarizeMessage(buildReply()),
     isUnread: false,
     ...overrides,
