@@ -36,3 +36,15 @@ test('stops when the session changes between two entries', async () => {
 
   expect(listRequestMethods()).toEqual(['post']);
 });
+
+test("sends only other leads' entries after one gets a 500", async () => {
+  mockApi.onPost().reply(({ url }) => (url?.includes('lead-1') ? [500] : [201, buildMessage()]));
+  await appendEntry('user-1', buildQueuedMessage({ id: 'queued-2', leadId: 'lead-2' }));
+
+  await replayQueue('user-1', 'first-token');
+
+  expect(mockApi.history.map(({ url }) => url)).toEqual([
+    '/leads/lead-1/messages',
+    '/leads/lead-2/messages',
+  ]);
+});

@@ -9,19 +9,24 @@ const runExclusively = createMutex();
 
 /**
  * Sends the pending entries of `userId` in order, for as long as `token`, which must be that
- * user's, is the current session's. Stops at the first entry that has to be retried later.
+ * user's, is the current session's. Stops when the server is unreachable or unavailable.
  */
 export function replayQueue(userId: string, token: string): Promise<void> {
   return runExclusively(async () => {
+    // A 500 may be specific to one entry. Only the same lead's later entries wait for it.
+    const blockedLeadIds = new Set<string>();
     while (true) {
-      const entry = (await loadQueue(userId)).find(isPendingEntry);
+      const pendingEntries = (await loadQueue(userId)).filter(isPendingEntry);
+      const entry = pendingEntries.find(({ leadId }) => !blockedLeadIds.has(leadId));
       if (!entry || !isCurrentSessionToken(token)) return;
 
       try {
         await replaceEntry(userId, await sendEntry(entry));
       } catch (error) {
-        if (!isPermanentError(error)) return;
-        await replaceEntry(userId, { ...entry, failureReason: error.message });
+        if (!(error instanceof ApiError)) return;
+        if (error.status === 500) blockedLeadIds.add(entry.leadId);
+        else if (error.status === 401 || isTransientError(error)) return;
+        else await replaceEntry(userId, { ...entry, failureReason: error.message });
       }
     }
   });
@@ -35,8 +40,4 @@ async function sendEntry(entry: QueueEntry): Promise<QueueEntry> {
   }
   const { leadId, stage, lastSeenUpdatedAt } = entry;
   return { ...entry, result: await updateLead(leadId, { stage, lastSeenUpdatedAt }) };
-}
-
-function isPermanentError(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status !== 401 && !isTransientError(error);
 }
