@@ -1,22 +1,14 @@
 """Fixtures that run the app on a temporary database, real Redis and a local SMTP sink."""
 
-import os
-from uuid import uuid4
-
 import pytest
 import time_machine
 from flask_migrate import upgrade
 from redis import Redis
-from sqlalchemy import make_url
 
-from dev.databases import create_database_if_missing, drop_database
-from dev.settings import DEFAULT_ENVIRONMENT
-from porchlight.app import create_app
-from porchlight.database import register_migrations
 from porchlight.models import Stage, db
-from porchlight.services import create_production_services
 from porchlight.settings import Settings
-from tests.support.client import IsolatedClient, create_client
+from tests.support.apps import create_temporary_database, create_test_app
+from tests.support.client import create_client
 from tests.support.clock import FROZEN_TIME
 from tests.support.factories import (
     BookingFactory,
@@ -33,12 +25,8 @@ from tests.support.smtp_sink import SmtpSink
 
 @pytest.fixture(scope="session")
 def database_url():
-    server_url = make_url(os.environ.get("DATABASE_URL", DEFAULT_ENVIRONMENT["DATABASE_URL"]))
-    url = server_url.set(database=f"porchlight_test_{uuid4().hex}")
-    database_url = url.render_as_string(hide_password=False)
-    create_database_if_missing(database_url)
-    yield database_url
-    drop_database(database_url)
+    with create_temporary_database() as database_url:
+        yield database_url
 
 
 @pytest.fixture(scope="session")
@@ -64,11 +52,8 @@ def settings(database_url, smtp_sink):
 
 @pytest.fixture(scope="session")
 def app(settings):
-    app = create_app(settings, create_production_services(settings))
-    app.testing = True
-    app.test_client_class = IsolatedClient
+    app = create_test_app(settings)
     app.extensions["celery"].loader.import_default_modules()
-    register_migrations(app)
     with app.app_context():
         upgrade()
     return app

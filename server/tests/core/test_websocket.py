@@ -11,6 +11,7 @@ from porchlight.models import db
 from porchlight.operations.common.live_events import publish_lead_event
 from tests.support.client import create_client, create_session_token, create_token_client
 from tests.support.events import capture_events
+from tests.support.factories import LeadFactory
 
 RECEIVE_TIMEOUT_SECONDS = 10
 
@@ -24,11 +25,22 @@ def events_url(app):
 
 
 @pytest.fixture
-def socket(events_url):
-    socket = Client.connect(events_url)
-    yield socket
-    if socket.connected:
-        socket.close()
+def open_socket(events_url):
+    sockets = []
+
+    def connect_socket():
+        sockets.append(Client.connect(events_url))
+        return sockets[-1]
+
+    yield connect_socket
+    for socket in sockets:
+        if socket.connected:
+            socket.close()
+
+
+@pytest.fixture
+def socket(open_socket):
+    return open_socket()
 
 
 def authenticate_socket(socket, user):
@@ -53,12 +65,62 @@ def commit_lead_event(lead):
     db.session.commit()
 
 
+def drop_redis_subscription(app):
+    client = app.extensions["event_client"]
+    database_index = client.client_info()["db"]
+    for connection in client.client_list(_type="pubsub"):
+        if int(connection["db"]) == database_index:
+            client.client_kill_filter(_id=connection["id"])
+
+
 def test_socket_receives_committed_event(socket, owner, lead):
     authenticate_socket(socket, owner.user)
 
     commit_lead_event(lead)
 
     assert receive_event(socket) == {"type": "lead.created", "leadId": str(lead.id)}
+
+
+def test_every_socket_of_a_member_receives_the_event(open_socket, owner, lead):
+    sockets = [open_socket(), open_socket()]
+    for socket in sockets:
+        authenticate_socket(socket, owner.user)
+
+    commit_lead_event(lead)
+
+    assert [receive_event(socket)["type"] for socket in sockets] == ["lead.created"] * 2
+
+
+def test_socket_receives_no_event_of_another_member(socket, staff, lead):
+    staff_lead = LeadFactory(assignee=staff)
+    authenticate_socket(socket, staff.user)
+
+    commit_lead_event(lead)
+    commit_lead_event(staff_lead)
+
+    assert receive_event(socket)["leadId"] == str(staff_lead.id)
+
+
+def test_lost_redis_subscription_closes_socket(app, socket, owner):
+    authenticate_socket(socket, owner.user)
+
+    drop_redis_subscription(app)
+
+    assert receive_close_code(socket) == 1013
+
+
+def test_new_socket_receives_events_after_a_lost_subscription(
+    app, socket, open_socket, owner, lead
+):
+    authenticate_socket(socket, owner.user)
+    drop_redis_subscription(app)
+    receive_close_code(socket)
+    new_socket = open_socket()
+    authenticate_socket(new_socket, owner.user)
+
+    commit_lead_event(lead)
+
+    assert receive_event(new_socket)["type"] == "lead.created"
 
 
 @pytest.mark.parametrize("frame", ['{"token": "unknown"}', "not json", "[]"])
