@@ -5,6 +5,7 @@
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
+    <meta name="color-scheme" content="light dark">
     <title>{{ email.subject }}</title>
     <style>
       body { margin: 0; }
@@ -24,6 +25,16 @@
       .button { display: inline-block; padding: 14px 24px; border-radius: 10px; background: #346556; color: #ffffff; font-weight: 700; text-decoration: none; }
       .footnote, .footer, .footer a { color: #5f6a66; font-size: 13px; line-height: 18px; }
       .page .footer { margin: 16px 0 0; text-align: center; }
+    </style>
+    {# A media query cannot be inlined, so its rules need !important to override those that are. #}
+    <style data-css-inline="keep">
+      @media (prefers-color-scheme: dark) {
+        {% if body.heading %}body, .page { background: #121514 !important; color: #ecefed !important; }{% endif %}
+        .card { border-color: #2a312e !important; background: #1b201e !important; }
+        .details { background: #121514 !important; }
+        .button { background: #7cc4ab !important; color: #0d1f19 !important; }
+        .label, .footnote, .footer, .footer a { color: #9aa5a0 !important; }
+      }
     </style>
   </head>
   <body>
