@@ -48,9 +48,15 @@ def upgrade() -> None:
         ["unread_email_due_at"],
         postgresql_where="unread_email_due_at IS NOT NULL",
     )
+    # An assignee implies the business. Without this, the planner underestimates a staff inbox.
+    op.execute(
+        "CREATE STATISTICS st_leads_assignee (dependencies) ON assignee_id, business_id FROM leads"
+    )
+    op.execute("ANALYZE leads")
 
 
 def downgrade() -> None:
+    op.execute("DROP STATISTICS st_leads_assignee")
     op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), primary_key=True),
