@@ -3,7 +3,6 @@ import { isBefore } from 'date-fns';
 import { useEffect } from 'react';
 
 import { STAGES } from '@/constants/stages';
-import { findCachedLead } from '@/hooks/leadCache';
 import { getUpcomingBookingsOptions } from '@/hooks/useBookings';
 import { getConversationListOptions, getThreadOptions } from '@/hooks/useConversations';
 import { useIsForeground } from '@/hooks/useIsForeground';
@@ -16,12 +15,14 @@ import {
   getCachedItems,
   type PagedQueryOptions,
 } from '@/hooks/usePagedQuery';
-import type { Conversation, Message } from '@/types/api';
+import type { Conversation, Lead, Message } from '@/types/api';
 
 const PREFETCH_INTERVAL_MS = 30_000;
 // Live events invalidate a list as soon as it changes, so this only covers lost events.
 const LIST_STALE_TIME_MS = 5 * 60_000;
 const RECENT_THREAD_COUNT = 20;
+// A conversation whose lead is cached can take a reply offline, even without its thread.
+const RECENT_LEAD_COUNT = 50;
 
 /** Keeps the data that must be readable offline in the cache, whether or not it is on screen. */
 export function useOfflinePrefetch(): void {
@@ -43,26 +44,26 @@ async function prefetchOfflineData(queryClient: QueryClient): Promise<void> {
   await Promise.allSettled([
     ...STAGES.map((stage) => fetchList(queryClient, getLeadListOptions({ stage }))),
     fetchList(queryClient, getUpcomingBookingsOptions()),
+    prefetchRecentConversations(queryClient),
   ]);
-  // This runs second, because the lists above already hold most of its leads.
-  await Promise.allSettled([prefetchRecentConversations(queryClient)]);
 }
 
 async function prefetchRecentConversations(queryClient: QueryClient): Promise<void> {
   const conversations = await fetchList(queryClient, getConversationListOptions({}));
   // One conversation at a time leaves bandwidth for the queries of the visible screen.
-  for (const conversation of conversations.slice(0, RECENT_THREAD_COUNT)) {
+  for (const [index, conversation] of conversations.slice(0, RECENT_LEAD_COUNT).entries()) {
     await Promise.all([
       prefetchLead(queryClient, conversation),
-      prefetchThread(queryClient, conversation),
+      index < RECENT_THREAD_COUNT && prefetchThread(queryClient, conversation),
     ]);
   }
 }
 
 async function prefetchLead(queryClient: QueryClient, { lead }: Conversation) {
-  const cachedLead = findCachedLead(queryClient, lead.id);
+  const options = getLeadOptions(lead.id);
+  const cachedLead = queryClient.getQueryData<Lead>(options.queryKey);
   if (cachedLead && !isBefore(cachedLead.updatedAt, lead.updatedAt)) return;
-  await queryClient.query({ ...getLeadOptions(lead.id), staleTime: 0 });
+  await queryClient.query({ ...options, staleTime: 0 });
 }
 
 async function prefetchThread(queryClient: QueryClient, { lead, lastMessage }: Conversation) {
