@@ -50,6 +50,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     )
 
     register_database(app, settings.database_url)
+    # The `flask` command sets this variable, and only `flask db` needs the migrations.
     if os.environ.get("FLASK_RUN_FROM_CLI"):
         register_migrations(app)
     limiter.init_app(app)

@@ -13,5 +13,6 @@ def compress_response(response: Response) -> Response:
     body = response.get_data()
     if len(body) >= MIN_COMPRESSED_BYTES and request.accept_encodings["gzip"]:
         response.set_data(igzip.compress(body))
-        response.headers.update({"Content-Encoding": "gzip", "Vary": "Accept-Encoding"})
+        response.content_encoding = "gzip"
+        response.vary.add("Accept-Encoding")
     return response

@@ -1,21 +1,20 @@
 """Configures the database connections, and ends the transaction of each request."""
 
-from http import HTTPStatus
 from pathlib import Path
 from typing import Any
 
-from flask import Flask, Response, request
+from flask import Flask
 from psycopg import Cursor
 from pydantic_core import from_json
 from sqlalchemy import ExecutionContext, event
-from sqlalchemy.exc import OperationalError, SQLAlchemyError
-from sqlalchemy.orm import Session
+from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.orm import ORMExecuteState, Session
 
 from porchlight.error_handlers import log_database_outage
 from porchlight.models import db
 
 CONNECT_TIMEOUT_SECONDS = 5
-HAS_COMMITTED_KEY = "has_committed"
+HAS_WRITTEN_KEY = "has_written"
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
@@ -31,7 +30,6 @@ def register_database(app: Flask, database_url: str) -> None:
     db.init_app(app)
     with app.app_context():
         event.listen(db.engine, "do_execute", _execute_unprepared)
-    app.after_request(_commit_read_transaction)
     app.teardown_appcontext(_close_session)
 
 
@@ -56,27 +54,33 @@ def _execute_unprepared(
     return True
 
 
+@event.listens_for(Session, "after_flush")
+def _record_flush(session: Session, _flush_context: object) -> None:
+    session.info[HAS_WRITTEN_KEY] = True
+
+
+@event.listens_for(Session, "do_orm_execute")
+def _record_write_statement(execution: ORMExecuteState) -> None:
+    if execution.statement.is_dml:
+        execution.session.info[HAS_WRITTEN_KEY] = True
+
+
 @event.listens_for(Session, "after_commit")
-def _record_commit(session: Session) -> None:
-    session.info[HAS_COMMITTED_KEY] = True
+def _clear_write_record(session: Session) -> None:
+    session.info.pop(HAS_WRITTEN_KEY, None)
 
 
-def _commit_read_transaction(response: Response) -> Response:
-    """Avoid the default rollback, on which psycopg discards its prepared statements."""
-    session = db.session()
-    # Once an operation has committed, its route only reads what the response needs.
-    is_read_only = request.method == "GET" or HAS_COMMITTED_KEY in session.info
-    if session.in_transaction() and is_read_only and response.status_code < HTTPStatus.BAD_REQUEST:
-        try:
-            session.commit()
-        except SQLAlchemyError as error:
-            log_database_outage(error)
-    return response
-
-
-def _close_session(_error: BaseException | None) -> None:
-    """Close before Flask-SQLAlchemy does, whose rollback on a lost connection causes a 500."""
+def _close_session(error: BaseException | None) -> None:
+    """Close before Flask-SQLAlchemy does, which answers a lost connection with a 500."""
     try:
-        db.session.close()
-    except OperationalError as error:
-        log_database_outage(error)
+        with db.session() as session:
+            # Closing rolls back, on which psycopg discards its prepared statements.
+            if error is None and _is_in_read_only_transaction(session):
+                session.commit()
+    except SQLAlchemyError as database_error:
+        log_database_outage(database_error)
+
+
+def _is_in_read_only_transaction(session: Session) -> bool:
+    has_changes = HAS_WRITTEN_KEY in session.info or session.new or session.dirty or session.deleted
+    return session.in_transaction() and not has_changes

@@ -8,6 +8,8 @@ down_revision = "0001"
 
 
 def upgrade() -> None:
+    # Locking leads first would deadlock with an inbox query of a process that still runs.
+    op.execute("LOCK TABLE conversations, leads")
     op.add_column("leads", sa.Column("last_message_id", sa.Uuid()))
     op.add_column("leads", sa.Column("last_message_at", sa.DateTime(timezone=True)))
     op.add_column(

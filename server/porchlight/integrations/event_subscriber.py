@@ -14,6 +14,7 @@ from redis.client import PubSub
 
 from porchlight.integrations.events import CHANNEL_PREFIX, build_channel_name
 
+IDLE_TIMEOUT_SECONDS = 10
 # None marks the end of the subscription.
 FrameQueue = SimpleQueue[str | None]
 
@@ -30,19 +31,21 @@ class EventSubscriber:
     @contextmanager
     def subscribe_member(self, member_id: UUID) -> Iterator[FrameQueue]:
         """Yield a queue of the frames for `member_id`. Raise RedisError if Redis is unreachable."""
-        queue = FrameQueue()
+        channel_name, queue = build_channel_name(member_id), FrameQueue()
         with self._lock:
             if not self._is_listening:
                 self._start_listening()
-            channel_queues = self._queues_by_channel[build_channel_name(member_id)]
-            channel_queues.add(queue)
+            self._queues_by_channel[channel_name].add(queue)
         try:
             yield queue
         finally:
-            channel_queues.remove(queue)
+            with self._lock:
+                self._queues_by_channel[channel_name].remove(queue)
+                if not self._queues_by_channel[channel_name]:
+                    del self._queues_by_channel[channel_name]
 
     def _start_listening(self) -> None:
-        subscription = PubSub(self._client.connection_pool, ignore_subscribe_messages=True)
+        subscription = PubSub(self._client.connection_pool)
         subscription.psubscribe(f"{CHANNEL_PREFIX}*")  # type: ignore[no-untyped-call]
         Thread(target=self._dispatch_messages, args=[subscription], daemon=True).start()
         self._is_listening = True
@@ -50,8 +53,8 @@ class EventSubscriber:
     def _dispatch_messages(self, subscription: PubSub) -> None:
         try:
             while True:
-                # The timeout lets the client's health check run on an idle connection.
-                if message := subscription.get_message(timeout=1):
+                message = _receive_message(subscription)
+                if message["type"] == "pmessage":
                     self._enqueue_frame(message["channel"], message["data"])
         except RedisError as error:
             logger.warning("Lost the subscription to live events: %s", error)
@@ -68,6 +71,17 @@ class EventSubscriber:
     def _enqueue_frame(self, channel_name: str, frame: str | None) -> None:
         for queue in list(self._queues_by_channel.get(channel_name, ())):
             queue.put(frame)
+
+
+def _receive_message(subscription: PubSub) -> dict[str, str]:
+    """Ping an idle connection, and raise RedisError if that gets no answer either."""
+    message: dict[str, str] | None = subscription.get_message(timeout=IDLE_TIMEOUT_SECONDS)
+    if message is None:
+        subscription.ping()
+        message = subscription.get_message(timeout=IDLE_TIMEOUT_SECONDS)
+    if message is None:
+        raise RedisError(f"PING got no answer within {IDLE_TIMEOUT_SECONDS} s")
+    return message
 
 
 def get_event_subscriber() -> EventSubscriber:

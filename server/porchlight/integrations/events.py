@@ -12,7 +12,6 @@ from porchlight.schemas.base import ResponseSchema
 from porchlight.settings import Settings
 
 CHANNEL_PREFIX = "events:"
-HEALTH_CHECK_INTERVAL_SECONDS = 30
 
 
 class EventType(StrEnum):
@@ -40,10 +39,7 @@ class LiveEvent(ResponseSchema):
 
 def create_event_client(settings: Settings) -> Redis:
     return Redis.from_url(
-        str(settings.redis_url),
-        socket_timeout=REDIS_TIMEOUT_SECONDS,
-        health_check_interval=HEALTH_CHECK_INTERVAL_SECONDS,
-        decode_responses=True,
+        str(settings.redis_url), socket_timeout=REDIS_TIMEOUT_SECONDS, decode_responses=True
     )
 
 

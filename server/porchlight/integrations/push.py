@@ -16,6 +16,7 @@ class StoredPushService:
     """Stores each notification for the app to fetch, and publishes its id on the WebSocket."""
 
     def send_notification(self, notification: Notification) -> None:
+        # The event needs the id, which the column's default would set only in a flush.
         notification.id = notification.id or uuid4()
         db.session.add(notification)
         event = LiveEvent(type=EventType.NOTIFICATION_CREATED, notification_id=notification.id)

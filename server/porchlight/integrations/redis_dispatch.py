@@ -46,6 +46,10 @@ def _dispatch_pending_writes(session: Session) -> None:
 
 
 @event.listens_for(Session, "after_rollback")
+def _discard_pending_writes(session: Session) -> None:
+    _pop_pending_writes(session)
+
+
 def _pop_pending_writes(session: Session) -> list[Callable[[], object]]:
     session.info.pop(PIPELINE_KEY, None)
     return list(session.info.pop(PENDING_WRITES_KEY, []))

@@ -28,6 +28,7 @@ class MessageSummaryResponse(ResponseSchema):
     direction: Direction
     status: MessageStatus
     author: MessageAuthorResponse | None
+    # Read only to compute `preview`.
     body: str = Field(exclude=True)
     sent_at: datetime
 

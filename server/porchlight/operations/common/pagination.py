@@ -51,6 +51,7 @@ class Paginator(Generic[*Columns]):
             statement.where(CURSOR_TIME.is_(None) | is_after_cursor)
             .order_by(direction(time_column), direction(id_column))
             .limit(ROW_LIMIT)
+            # Only a plan for the actual values can drop the unused side of an OR, as above.
             .execution_options(prepare=False)
         )
         self._sort_column_names = (time_column.key, id_column.key)

@@ -52,6 +52,7 @@ def build_same_customer_condition(lead: Lead) -> ColumnElement[bool]:
 def _build_term_condition(index: int) -> ColumnElement[bool]:
     return or_(
         Lead.search_text.contains(normalize_search_text(bindparam(f"term_{index}", type_=Text))),
+        # The digits are NULL, which matches nothing, unless the term can be a phone number.
         Lead.search_text.contains(bindparam(f"phone_digits_{index}")),
     )
 

@@ -78,17 +78,17 @@ def set_last_message(message: Message) -> None:
 
 @lru_cache
 def _build_paginator(term_count: int, *, is_unread: bool) -> RecordPaginator:
-    is_listed = IS_IN_INBOX & IS_UNREAD if is_unread else IS_IN_INBOX
+    is_listed = and_(IS_IN_INBOX, IS_UNREAD) if is_unread else IS_IN_INBOX
     statement = select(
         *SORT_COLUMNS,
         build_nested_record(Lead, ConversationLeadResponse).label("lead"),
         LAST_MESSAGE_COLUMN,
         IS_UNREAD.label("is_unread"),
-    ).where(_add_search_condition(is_listed, term_count) if term_count else is_listed)
+    ).where(_build_inbox_search(is_listed, term_count) if term_count else is_listed)
     return Paginator(statement, *SORT_COLUMNS)
 
 
-def _add_search_condition(is_listed: ColumnElement[bool], term_count: int) -> ColumnElement[bool]:
+def _build_inbox_search(is_listed: ColumnElement[bool], term_count: int) -> ColumnElement[bool]:
     """Match the customer's details or any message. Unlike OR, UNION uses both trigram indexes."""
     lead_ids = Paginator(select(Lead.id).where(is_listed), *SORT_COLUMNS).page_statement
     has_matching_message = exists().where(
