@@ -52,6 +52,12 @@ test('books a slot on the first available date', async () => {
   ]);
 });
 
+test('describes the email attachment as a calendar invite', async () => {
+  await openBookingForm();
+
+  expect(await screen.findByText('Includes a calendar invite.')).toBeOnTheScreen();
+});
+
 test('marks the dates that have slots', async () => {
   await openBookingForm();
 

@@ -74,6 +74,7 @@ export function BookingForm({ lead }: { lead: Lead }) {
         <SectionHeading title="Details" />
         <RowGroup>
           <EmailCustomerRow
+            isNewBooking
             customer={customer}
             value={shouldEmailCustomer}
             onChange={setShouldEmailCustomer}

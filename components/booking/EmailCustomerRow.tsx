@@ -5,11 +5,16 @@ import { getFirstName } from '@/utils/text';
 
 interface EmailCustomerRowProps {
   customer: BookingCustomer;
+  isNewBooking?: boolean;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function EmailCustomerRow({ customer, ...switchProps }: EmailCustomerRowProps) {
+export function EmailCustomerRow({
+  customer,
+  isNewBooking,
+  ...switchProps
+}: EmailCustomerRowProps) {
   const firstName = getFirstName(customer.name);
   if (!customer.hasEmail) {
     return (
@@ -26,7 +31,7 @@ export function EmailCustomerRow({ customer, ...switchProps }: EmailCustomerRowP
       {...switchProps}
       icon="mail-outline"
       title={`Email ${firstName}`}
-      subtitle="Includes a calendar update."
+      subtitle={isNewBooking ? 'Includes a calendar invite.' : 'Includes a calendar update.'}
     />
   );
 }
