@@ -37,7 +37,7 @@ export function TimeOffScreen({ route }: RootScreenProps<'TimeOff'>) {
           <EmptyState
             icon="airplane-outline"
             title="No time off planned"
-            message="Add a vacation or a few hours away, and those times won't be offered."
+            message="Vacations and hours away show here, and those times aren't offered."
           />
         }
       />

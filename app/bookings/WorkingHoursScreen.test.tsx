@@ -71,6 +71,13 @@ test("shows a day's error from the server", async () => {
   expect(await screen.findByRole('alert', { name: 'These hours overlap.' })).toBeOnTheScreen();
 });
 
+test('shows intervals as plain text to read-only staff', async () => {
+  await renderApp({ path: 'members/staff-1/hours', member: buildStaff({ isReadOnly: true }) });
+
+  expect(await screen.findAllByText('9:00 AM–5:00 PM')).not.toHaveLength(0);
+  expect(screen.queryByRole('button', { name: /^Monday, / })).toBeNull();
+});
+
 test('disables the editor for read-only staff', async () => {
   await renderApp({ path: 'members/staff-1/hours', member: buildStaff({ isReadOnly: true }) });
 

@@ -58,6 +58,12 @@ test('shows the empty state after the last template is deleted', async () => {
   expect(await screen.findByText('No saved replies')).toBeOnTheScreen();
 });
 
+test('hides the usage hint from read-only staff', async () => {
+  await renderTemplates({ member: buildStaff({ isReadOnly: true }) });
+
+  expect(screen.queryByText(/^Write an answer once/)).toBeNull();
+});
+
 test('offers read-only staff no changes', async () => {
   await renderTemplates({ member: buildStaff({ isReadOnly: true }) });
 

@@ -27,9 +27,10 @@ export function MessageTemplatesScreen() {
         {(templates) => (
           <ScrollContent onRefresh={query.refetch}>
             <ReadOnlyBanner />
-            {templates.length === 0 ? (
+            {templates.length === 0 && (
               <EmptyState icon="flash-outline" title="No saved replies" message={USAGE_HINT} />
-            ) : (
+            )}
+            {templates.length > 0 && !isReadOnly && (
               <Banner tone="primary" icon="flash" message={USAGE_HINT} />
             )}
             {templates.map((template) => (

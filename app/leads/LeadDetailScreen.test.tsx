@@ -126,6 +126,15 @@ test('assigns the lead to a staff member', async () => {
   expect(getRequestBodies('patch', '/leads/lead-1')).toEqual([{ assigneeId: 'staff-1' }]);
 });
 
+test('marks read-only staff in the assignee options', async () => {
+  const members = [buildOwner(), buildStaff({ isReadOnly: true })];
+  const user = await openLead(buildLead(), { members });
+
+  await user.press(await screen.findByRole('button', { name: /Assigned to you/ }));
+
+  expect(screen.getByRole('radio', { name: /Luis Ortega/ })).toHaveTextContent(/Read-only/);
+});
+
 test('shows the next reminder', async () => {
   const openReminder = buildReminder({ dueAt: '2027-01-14T14:00:00Z' });
 

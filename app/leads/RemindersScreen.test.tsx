@@ -105,6 +105,12 @@ test('offers read-only staff neither Done nor Snooze', async () => {
   expect(screen.queryByRole('button', { name: /Done|Snooze/ })).toBeNull();
 });
 
+test('omits the instructions from the empty state for read-only staff', async () => {
+  await renderReminders([], { member: buildStaff({ isReadOnly: true }) });
+
+  expect(await screen.findByText('Reminders on your leads show here.')).toBeOnTheScreen();
+});
+
 test('becomes read-only when the server answers that Pro has expired', async () => {
   mockApi.onPost().reply(402, { code: 'pro_required', message: 'Ask the owner to renew.' });
   const { user } = await renderReminders([buildReminder()], { member: buildStaff() });

@@ -54,7 +54,11 @@ export function RemindersScreen({ navigation }: RootScreenProps<'Reminders'>) {
           <EmptyState
             icon="alarm-outline"
             title="No reminders"
-            message="Move a lead to Follow-up, or tap Remind on it, and it shows here."
+            message={
+              member.isReadOnly
+                ? 'Reminders on your leads show here.'
+                : 'Move a lead to Follow-up, or tap Remind on it, and it shows here.'
+            }
             action={{
               label: 'See your leads',
               onPress: () => navigation.popTo('Tabs', { screen: 'Pipeline' }),

@@ -47,15 +47,14 @@ export function UpgradeScreen({ navigation, route }: RootScreenProps<'Upgrade'>)
           badge={<Badge tone="pro" label="Porchlight Pro" />}
           {...(requestedFeature?.introduction ?? GENERAL_INTRODUCTION)}
         />
-        <ProFeatureList firstFeature={requestedFeature?.feature} />
-        {isOwner ? (
-          <OfferDetails isTrialAvailable={isTrialAvailable} />
-        ) : (
+        {!isOwner && (
           <OfferCard
             title="Ask the owner"
             message="Only the owner can renew Pro. Until then you can read your leads, and add notes to or dismiss your own bookings."
           />
         )}
+        <ProFeatureList firstFeature={requestedFeature?.feature} />
+        {isOwner && <OfferDetails isTrialAvailable={isTrialAvailable} />}
       </ScrollContent>
       {isOwner && <PurchaseFooter isTrialAvailable={isTrialAvailable} />}
     </Screen>

@@ -62,19 +62,24 @@ export function DayHoursRow({
               Closed
             </AppText>
           )}
-          {intervals.map((interval, index) => (
-            <AppPressable
-              key={index}
-              aria-label={`${weekday.name}, ${formatLocalInterval(interval)}`}
-              disabled={isDisabled}
-              onPress={() => setEditedIndex(index)}
-              style={styles.interval}
-            >
-              <AppText variant="captionStrong" align="center">
+          {intervals.map((interval, index) =>
+            isDisabled ? (
+              <AppText key={index} variant="captionStrong" align="right">
                 {formatLocalInterval(interval)}
               </AppText>
-            </AppPressable>
-          ))}
+            ) : (
+              <AppPressable
+                key={index}
+                aria-label={`${weekday.name}, ${formatLocalInterval(interval)}`}
+                onPress={() => setEditedIndex(index)}
+                style={styles.interval}
+              >
+                <AppText variant="captionStrong" align="center">
+                  {formatLocalInterval(interval)}
+                </AppText>
+              </AppPressable>
+            ),
+          )}
         </View>
         {isOpen && !isDisabled && (
           <AppPressable

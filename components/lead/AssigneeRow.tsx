@@ -6,7 +6,7 @@ import { useMembership } from '@/context/MembershipContext';
 import { useAssignLead } from '@/hooks/useLeadMutations';
 import { useActiveMembers } from '@/hooks/useMembers';
 import type { Lead } from '@/types/api';
-import { getFirstName } from '@/utils/text';
+import { getFirstName, joinDetails } from '@/utils/text';
 
 export function AssigneeRow({ lead }: { lead: Lead }) {
   const { member, isOwner } = useMembership();
@@ -17,10 +17,10 @@ export function AssigneeRow({ lead }: { lead: Lead }) {
   const assigneeId = assignment.isPending ? assignment.variables : lead.assigneeId;
   const assignee = members.find(({ id }) => id === assigneeId);
   const firstName = assignee ? getFirstName(assignee.name) : 'a team member';
-  const options = members.map(({ id, name, email }) => ({
+  const options = members.map(({ id, name, email, isReadOnly }) => ({
     value: id,
     label: name,
-    description: id === member.id ? 'You' : email,
+    description: id === member.id ? 'You' : joinDetails(email, isReadOnly && 'Read-only'),
   }));
 
   return (

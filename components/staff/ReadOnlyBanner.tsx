@@ -7,7 +7,7 @@ export function ReadOnlyBanner() {
     <Banner
       tone="warning"
       icon="lock-closed"
-      message="Pro has ended, so staff can read leads but not change them. Ask the owner to renew."
+      message="Pro has ended, so most changes are locked. Ask the owner to renew."
     />
   );
 }
