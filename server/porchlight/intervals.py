@@ -41,7 +41,9 @@ class Interval(NamedTuple):
 
     def add_buffer(self, buffer_minutes: int) -> "Interval":
         """Return this interval extended by `buffer_minutes` at both ends."""
-        buffer = buffer_minutes * ONE_MINUTE
+        if buffer_minutes == 0:
+            return self
+        buffer = timedelta(minutes=buffer_minutes)
         return Interval(self.start - buffer, self.end + buffer)
 
 
@@ -65,10 +67,12 @@ def subtract_intervals(
     for interval in intervals:
         start = interval.start
         for exclusion in _find_overlapping(merged_exclusions, interval):
-            remainders.append(Interval(start, exclusion.start))
+            if start < exclusion.start:
+                remainders.append(Interval(start, exclusion.start))
             start = exclusion.end
-        remainders.append(Interval(start, interval.end))
-    return [remainder for remainder in remainders if remainder.start < remainder.end]
+        if start < interval.end:
+            remainders.append(Interval(start, interval.end))
+    return remainders
 
 
 def convert_date_range(start_date: date, end_date: date, zone: ZoneInfo) -> Interval:

@@ -22,9 +22,9 @@ def compute_slots(
     slots = []
     for free_range in subtract_intervals(working_intervals, blocked_intervals):
         start = _align_start(free_range.start)
-        while start + duration <= free_range.end:
+        while (end := start + duration) <= free_range.end:
             if start >= now:
-                slots.append(Interval(start, start + duration))
+                slots.append(Interval(start, end))
             start += step
     return slots
 

@@ -7,7 +7,7 @@ from uuid import UUID
 from flask import current_app
 from redis import Redis
 
-from porchlight.integrations.redis_dispatch import REDIS_TIMEOUT_SECONDS, get_commit_pipeline
+from porchlight.integrations.redis_dispatch import REDIS_TIMEOUT_SECONDS, dispatch_after_commit
 from porchlight.schemas.base import ResponseSchema
 from porchlight.settings import Settings
 
@@ -45,11 +45,18 @@ def create_event_client(settings: Settings) -> Redis:
 
 def publish_event(member_ids: Iterable[UUID], event: LiveEvent) -> None:
     """Send `event` to each of `member_ids` once the current transaction commits."""
-    pipeline = get_commit_pipeline(current_app.extensions["event_client"])
     frame = event.serialize_frame()
     for member_id in set(member_ids):
-        pipeline.publish(build_channel_name(member_id), frame)
+        dispatch_after_commit(_publish_messages, (build_channel_name(member_id), frame))
 
 
 def build_channel_name(member_id: UUID) -> str:
     return f"{CHANNEL_PREFIX}{member_id}"
+
+
+def _publish_messages(messages: list[tuple[str, str]]) -> None:
+    client: Redis = current_app.extensions["event_client"]
+    pipeline = client.pipeline(transaction=False)
+    for channel_name, frame in messages:
+        pipeline.publish(channel_name, frame)
+    pipeline.execute()

@@ -56,6 +56,8 @@ GOOGLE_TASKS = (
     TaskName.ENQUEUE_BUSY_TIME_REFRESHES,
 )
 LOWEST_PRIORITY = 9
+# A new lead causes two emails, and sending a task takes as long as several queries.
+EMAILS_PER_TASK = 2
 
 
 def create_celery_app(app: Flask, settings: Settings) -> Celery:
@@ -96,5 +98,24 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
 
 def enqueue_task(name: TaskName, row_id: UUID) -> None:
     """Send task `name` with the argument `row_id` once the current transaction commits."""
+    dispatch_after_commit(_send_tasks, (name, row_id))
+
+
+def enqueue_email_delivery(outgoing_email_id: UUID) -> None:
+    """Like `enqueue_task`, but one task sends several emails of the transaction."""
+    dispatch_after_commit(_send_email_tasks, outgoing_email_id)
+
+
+def _send_tasks(tasks: list[tuple[TaskName, UUID]]) -> None:
+    for name, row_id in tasks:
+        _send_task(name, [row_id])
+
+
+def _send_email_tasks(outgoing_email_ids: list[UUID]) -> None:
+    for index in range(0, len(outgoing_email_ids), EMAILS_PER_TASK):
+        _send_task(TaskName.SEND_EMAIL, outgoing_email_ids[index : index + EMAILS_PER_TASK])
+
+
+def _send_task(name: TaskName, row_ids: list[UUID]) -> None:
     celery: Celery = current_app.extensions["celery"]
-    dispatch_after_commit(lambda: celery.send_task(name.value, args=[row_id]))
+    celery.send_task(name.value, args=row_ids)

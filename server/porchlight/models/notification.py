@@ -2,9 +2,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from porchlight.models.base import Base, CreationTime, LeadId, MemberId, PrimaryKey
+from porchlight.models.lead import Lead
 
 
 class NotificationKind(StrEnum):
@@ -32,6 +33,9 @@ class Notification(Base):
     title: Mapped[str]
     body: Mapped[str]
     created_at: Mapped[CreationTime]
+
+    # Makes a flush insert a new lead before its notification.
+    lead: Mapped[Lead] = relationship()
 
 
 class Device(Base):

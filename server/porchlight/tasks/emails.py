@@ -8,8 +8,9 @@ from porchlight.services import get_services
 
 
 @shared_task(name=TaskName.SEND_EMAIL)
-def send_email(outgoing_email_id: UUID) -> None:
-    email_delivery.send_email(get_services().push, outgoing_email_id)
+def send_email(*outgoing_email_ids: UUID) -> None:
+    for outgoing_email_id in outgoing_email_ids:
+        email_delivery.send_email(get_services().push, outgoing_email_id)
 
 
 @shared_task(name=TaskName.ENQUEUE_PENDING_EMAILS)

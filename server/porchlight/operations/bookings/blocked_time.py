@@ -45,7 +45,7 @@ def load_blocked_time(
         "period_end": period.end,
     }
     blocked_time = BlockedTime(bookings=[], time_off=[])
-    for start, end, is_booking in db.session.execute(BLOCKED_TIME_QUERY, parameters):
+    for start, end, is_booking in db.session.execute(BLOCKED_TIME_QUERY, parameters).all():
         interval = Interval.from_instants(start, end)
         if is_booking:
             blocked_time.bookings.append(interval.add_buffer(buffer_minutes))

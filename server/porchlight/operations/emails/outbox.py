@@ -4,7 +4,7 @@ from uuid import uuid4
 
 from porchlight.crypto import encrypt_text
 from porchlight.integrations.email_content import Email, EmailBody, EmailLink
-from porchlight.integrations.task_queue import TaskName, enqueue_task
+from porchlight.integrations.task_queue import enqueue_email_delivery
 from porchlight.models import Lead, Member, Message, OutgoingEmail, db
 from porchlight.settings import get_settings
 from porchlight.urls import build_open_app_url
@@ -26,7 +26,7 @@ def queue_email(email: Email, *, lead: Lead | None = None, message: Message | No
         encrypted_content=encrypt_text(email.model_dump_json()),
     )
     db.session.add(outgoing_email)
-    enqueue_task(TaskName.SEND_EMAIL, outgoing_email.id)
+    enqueue_email_delivery(outgoing_email.id)
 
 
 def queue_customer_email(lead: Lead, body: EmailBody, *, message: Message | None = None) -> str:

@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from sqlalchemy import true
 from sqlalchemy.dialects.postgresql import insert
 
 from porchlight.clock import get_current_time
@@ -15,13 +16,14 @@ from porchlight.operations.emails.outbox import queue_customer_email, queue_memb
 from porchlight.operations.leads.lead_details import list_lead_details
 
 ACKNOWLEDGEMENT_INTERVAL = timedelta(days=1)
-ACKNOWLEDGEMENT_INSERT = insert(Acknowledgement)
+# With the model instead of its table, the ORM would run this as a slower bulk insert.
+ACKNOWLEDGEMENT_INSERT = insert(db.metadata.tables[Acknowledgement.__tablename__])
 ACKNOWLEDGEMENT_UPSERT = ACKNOWLEDGEMENT_INSERT.on_conflict_do_update(
     index_elements=[Acknowledgement.business_id, Acknowledgement.email],
     set_={name: ACKNOWLEDGEMENT_INSERT.excluded[name] for name in ("lead_id", "sent_at")},
     where=Acknowledgement.sent_at
     <= ACKNOWLEDGEMENT_INSERT.excluded.sent_at - ACKNOWLEDGEMENT_INTERVAL,
-).returning(Acknowledgement.lead_id)
+).returning(true())
 
 
 def notify_new_lead(push: PushService, lead: Lead) -> None:

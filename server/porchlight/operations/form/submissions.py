@@ -66,8 +66,9 @@ def submit_quote_request(
         # Queueing sets lead.email_references, which after the insert would cost an UPDATE.
         queue_new_lead_emails(lead, photo_count=len(submission.photos))
         db.session.add(lead)
-        db.session.flush()
-        add_request_photos(lead, submission.photos)
+        if submission.photos:
+            db.session.flush()
+            add_request_photos(lead, submission.photos)
         notify_new_lead(push, lead)
         db.session.commit()
     return lead, SubmissionOutcome.CREATED
@@ -82,6 +83,7 @@ def _build_lead(submission: Submission) -> Lead:
         email=content.email,
         phone=content.phone,
         address=find_address(submission.fields, content.answers),
+        notes="",
         answers=label_answers(submission.fields, content.answers),
         source=LeadSource(content.source),
         utm=content.utm or None,

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
-from sqlalchemy.orm import joinedload, load_only
+from sqlalchemy.orm import joinedload
 
 from porchlight.clock import get_current_time
 from porchlight.crypto import generate_token, hash_token
@@ -30,24 +30,28 @@ SCHEDULING_LINK_LIFETIME = timedelta(days=14)
 # Until an expired link is purged, its page can name the business to contact.
 EXPIRED_LINK_RETENTION = timedelta(days=90)
 
-# A page needs only these columns. Locking the lead for a change loads the others.
-LEAD_LOAD_OPTIONS = (
-    load_only(Lead.name, Lead.business_id, Lead.assignee_id, Lead.archive_reason, Lead.deleted_at),
-    joinedload(Lead.business),
-)
+# A page needs only these columns. Locking a row for a change loads the others.
+MEMBER_COLUMNS = (Member.business_id, Member.status, Member.hours, Member.calendar_status)
+LEAD_COLUMNS = (Lead.name, Lead.business_id, Lead.assignee_id, Lead.archive_reason, Lead.deleted_at)
 SCHEDULING_LINK_QUERY = (
     select(SchedulingLink)
     .where(SchedulingLink.token_hash == bindparam("token_hash"))
     .options(
-        joinedload(SchedulingLink.lead).options(*LEAD_LOAD_OPTIONS),
-        joinedload(SchedulingLink.member),
+        joinedload(SchedulingLink.lead)
+        .load_only(*LEAD_COLUMNS)
+        .joinedload(Lead.business)
+        .lazyload(Business.subscription),
+        joinedload(SchedulingLink.member).load_only(*MEMBER_COLUMNS),
     )
 )
 BOOKING_BY_TOKEN_QUERY = (
     select(Booking)
     .join(BookingManagementLink)
     .where(BookingManagementLink.token_hash == bindparam("token_hash"))
-    .options(joinedload(Booking.lead).options(*LEAD_LOAD_OPTIONS), joinedload(Booking.member))
+    .options(
+        joinedload(Booking.lead).load_only(*LEAD_COLUMNS).joinedload(Lead.business),
+        joinedload(Booking.member).load_only(*MEMBER_COLUMNS),
+    )
 )
 
 
