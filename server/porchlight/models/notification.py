@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from porchlight.models.base import Base, CreationTime, LeadId, MemberId, PrimaryKey
+from porchlight.models.booking import Booking
 from porchlight.models.lead import Lead
 
 
@@ -34,8 +35,9 @@ class Notification(Base):
     body: Mapped[str]
     created_at: Mapped[CreationTime]
 
-    # Makes a flush insert a new lead before its notification.
+    # These make a flush insert a new lead or booking before its notification.
     lead: Mapped[Lead] = relationship()
+    booking: Mapped[Booking | None] = relationship()
 
 
 class Device(Base):

@@ -10,6 +10,8 @@ from porchlight.integrations import event_subscriber
 @pytest.fixture
 def subscriber(app, monkeypatch):
     monkeypatch.setattr(event_subscriber, "IDLE_TIMEOUT_SECONDS", 0.3)
+    # Channels span Redis databases, so a development server's events would end the idle period.
+    monkeypatch.setattr(event_subscriber, "CHANNEL_PREFIX", "idle:")
     return event_subscriber.EventSubscriber(app.extensions["event_client"])
 
 

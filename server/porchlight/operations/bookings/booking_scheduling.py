@@ -5,13 +5,15 @@ serializes the availability check; without it, writes deadlock under the exclusi
 `actor` is None when the customer acts.
 """
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from uuid import UUID, uuid4
 
 from sqlalchemy.exc import IntegrityError
 
 from porchlight.integrations.push import PushService
 from porchlight.intervals import Interval
-from porchlight.models import Booking, Lead, Member, Stage, db
+from porchlight.models import Booking, BookingStatus, Lead, Member, Stage, db
 from porchlight.operations.bookings.availability import SlotTakenError, require_availability
 from porchlight.operations.bookings.booking_emails import (
     compute_reminder_time,
@@ -45,6 +47,9 @@ def add_booking(
 ) -> Booking:
     """Book `member` for `lead`, which becomes Booked and leaves the archive."""
     require_availability(member, interval, allow_outside_hours=allow_outside_hours)
+    set_stage(lead, Stage.BOOKED, actor)
+    clear_archive(lead)
+
     booking = Booking(
         id=booking_id or uuid4(),
         business_id=lead.business_id,
@@ -52,18 +57,19 @@ def add_booking(
         member=member,
         start=interval.start,
         end=interval.end,
+        # The email reads these two before the flush would set their defaults.
+        status=BookingStatus.SCHEDULED,
+        icalendar_sequence=0,
         title=title,
         notes=notes,
         reminder_due_at=compute_reminder_time(interval.start),
     )
-    _save_booking(booking)
+    with _flush_booking():
+        db.session.add(booking)
+        if should_email_customer:
+            queue_confirmation_email(booking)
+        notify_booking_change(push, booking, actor, "New booking")
     request_initial_calendar_sync(booking)
-
-    clear_archive(lead)
-    set_stage(lead, Stage.BOOKED, actor)
-    if should_email_customer:
-        queue_confirmation_email(booking)
-    notify_booking_change(push, booking, actor, "New booking")
     return booking
 
 
@@ -84,12 +90,12 @@ def move_booking(
     require_availability(
         member, interval, allow_outside_hours=allow_outside_hours, exclude_booking_id=booking.id
     )
-    booking.member = member
-    if is_time_changed:
-        booking.start, booking.end = interval.start, interval.end
-        booking.icalendar_sequence += 1
-        booking.reminder_due_at = compute_reminder_time(interval.start)
-    _save_booking(booking)
+    with _flush_booking():
+        booking.member = member
+        if is_time_changed:
+            booking.start, booking.end = interval.start, interval.end
+            booking.icalendar_sequence += 1
+            booking.reminder_due_at = compute_reminder_time(interval.start)
     request_calendar_sync(booking)
 
     if member is previous_member:
@@ -101,9 +107,11 @@ def move_booking(
         queue_move_email(booking)
 
 
-def _save_booking(booking: Booking) -> None:
-    db.session.add(booking)
+@contextmanager
+def _flush_booking() -> Iterator[None]:
+    """Write the block's changes in one flush. A constraint violation raises SlotTakenError."""
     try:
+        yield
         db.session.flush()
     except IntegrityError as error:
         db.session.rollback()

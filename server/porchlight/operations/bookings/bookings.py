@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 
 from porchlight.clock import get_current_time
 from porchlight.errors import ConflictError, ForbiddenError
@@ -35,6 +35,7 @@ from porchlight.schemas.bookings import (
     RescheduleBookingRequest,
 )
 
+BOOKING_BY_ID_QUERY = select(Booking).filter_by(id=bindparam("id"))
 LIST_COLUMNS = (
     *list_schema_columns(Booking, BookingResponse),
     build_nested_record(Lead, BookingLeadResponse, Lead.has_email.label("has_email")).label("lead"),
@@ -62,7 +63,7 @@ def create_booking(push: PushService, actor: Member, request: CreateBookingReque
     lead = get_visible_lead(actor, request.lead_id, for_update=True)
     require_write_access(actor)
 
-    if existing_booking := db.session.get(Booking, request.id):
+    if existing_booking := db.session.scalar(BOOKING_BY_ID_QUERY, {"id": request.id}):
         if existing_booking.lead_id != lead.id:
             raise ConflictError("This booking couldn't be saved. Go back and try again.")
         return existing_booking

@@ -39,10 +39,11 @@ def can_customer_move(booking: Booking) -> bool:
 def find_alternative_slots(booking: Booking) -> list[Interval]:
     if not can_customer_move(booking):
         raise ChangeNotAllowedError
+    interval = booking.interval
     slots = find_offered_slots(
-        booking.member, booking.interval.duration_minutes, exclude_booking_id=booking.id
+        booking.member, interval.duration_minutes, exclude_booking_id=booking.id
     )
-    return [slot for slot in slots if slot != booking.interval]
+    return [slot for slot in slots if slot != interval]
 
 
 def cancel_as_customer(push: PushService, booking: Booking) -> None:
