@@ -1,6 +1,6 @@
 from flask import Blueprint
 
-from porchlight.api.common.authentication import get_current_session
+from porchlight.api.common.authentication import get_current_session, get_user_limit_key
 from porchlight.api.common.endpoint import define_endpoint
 from porchlight.extensions import limiter
 from porchlight.operations.accounts import account, account_deletion
@@ -14,13 +14,9 @@ from porchlight.schemas.account import (
 blueprint = Blueprint("account", __name__)
 
 
-def _get_user_key() -> str:
-    return str(get_current_session().user_id)
-
-
-limit_links_per_user = limiter.limit("5 per 10 minutes", key_func=_get_user_key)
+limit_links_per_user = limiter.limit("5 per 10 minutes", key_func=get_user_limit_key)
 limit_credential_changes_per_user = limiter.shared_limit(
-    "10 per 10 minutes", scope="credential_changes", key_func=_get_user_key
+    "10 per 10 minutes", scope="credential_changes", key_func=get_user_limit_key
 )
 
 

@@ -7,6 +7,7 @@ from porchlight.api.common.authentication import (
     get_current_member,
     get_current_session,
     get_optional_session,
+    get_user_limit_key,
 )
 from porchlight.api.common.endpoint import define_endpoint
 from porchlight.extensions import limiter
@@ -24,7 +25,7 @@ from porchlight.schemas.members import MemberResponse
 
 blueprint = Blueprint("invitations", __name__)
 limit_invitation_emails = limiter.shared_limit(
-    "20 per hour", scope="invitation_emails", key_func=lambda: str(get_current_member().id)
+    "20 per hour", scope="invitation_emails", key_func=get_user_limit_key
 )
 
 

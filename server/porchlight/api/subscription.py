@@ -1,6 +1,6 @@
 from flask import Blueprint
 
-from porchlight.api.common.authentication import get_current_member
+from porchlight.api.common.authentication import get_current_member, get_user_limit_key
 from porchlight.api.common.endpoint import define_endpoint
 from porchlight.extensions import limiter
 from porchlight.operations.billing import purchases, subscriptions
@@ -43,7 +43,7 @@ def start_trial() -> SubscriptionResponse:
 
 @blueprint.post("/subscription/purchases")
 @define_endpoint()
-@limiter.limit("30 per 10 minutes", key_func=lambda: str(get_current_member().id))
+@limiter.limit("30 per 10 minutes", key_func=get_user_limit_key)
 def claim_purchase(json: PurchaseRequest) -> SubscriptionResponse:
     """Verify a purchase with its store, and bind it to the business."""
     subscription = purchases.claim_purchase(

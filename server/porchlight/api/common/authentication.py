@@ -32,3 +32,8 @@ def get_current_member() -> Member:
     if member is None:
         raise ForbiddenError("Set up your business first.", code="business_required")
     return member
+
+
+def get_user_limit_key() -> str:
+    """Unlike the member, the user always exists. Flask-Limiter takes any error for an outage."""
+    return str(get_current_session().user_id)
