@@ -50,12 +50,10 @@ async function prefetchOfflineData(queryClient: QueryClient): Promise<void> {
 
 async function prefetchRecentConversations(queryClient: QueryClient): Promise<void> {
   const conversations = await fetchList(queryClient, getConversationListOptions({}));
-  // One conversation at a time leaves bandwidth for the queries of the visible screen.
+  // Sequential requests leave bandwidth for the queries of the visible screen.
   for (const [index, conversation] of conversations.slice(0, RECENT_LEAD_COUNT).entries()) {
-    await Promise.all([
-      prefetchLead(queryClient, conversation),
-      index < RECENT_THREAD_COUNT && prefetchThread(queryClient, conversation),
-    ]);
+    await prefetchLead(queryClient, conversation);
+    if (index < RECENT_THREAD_COUNT) await prefetchThread(queryClient, conversation);
   }
 }
 

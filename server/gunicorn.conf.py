@@ -15,8 +15,8 @@ wsgi_app = "porchlight.wsgi:app"
 
 
 def post_worker_init(_worker: object) -> None:
+    # A later garbage collection over the imported modules would stall every open request.
     gc.collect()
-    # A full garbage collection over the imported modules would stall every open request.
     gc.freeze()
     # With the default threshold of 700 objects, one page of leads triggers several collections.
     gc.set_threshold(20_000)

@@ -20,12 +20,17 @@ def app_store(settings, tmp_path, monkeypatch):
 
 
 @pytest.fixture
-def google_play(settings, tmp_path, monkeypatch, httpserver):
+def google_play_api_url(httpserver):
+    return httpserver.url_for("/")
+
+
+@pytest.fixture
+def google_play(settings, tmp_path, monkeypatch, httpserver, google_play_api_url):
     """A mock that the production verifier calls in place of Google."""
     mock = GooglePlayMock(httpserver)
     credentials_file = tmp_path / "service-account.json"
     credentials_file.write_text(mock.build_credentials_json())
     store_settings = settings.model_copy(update={"google_play_credentials_file": credentials_file})
-    verifier = create_purchase_verifier(store_settings, google_play_api_url=mock.url)
+    verifier = create_purchase_verifier(store_settings, google_play_api_url=google_play_api_url)
     override_services(monkeypatch, purchases=verifier)
     return mock

@@ -35,5 +35,5 @@ def get_current_member() -> Member:
 
 
 def get_user_limit_key() -> str:
-    """Unlike the member, the user always exists. Flask-Limiter takes any error for an outage."""
+    """Return the rate limit key. It must not raise: Flask-Limiter would assume a Redis outage."""
     return str(get_current_session().user_id)

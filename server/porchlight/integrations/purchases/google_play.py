@@ -57,7 +57,9 @@ class GooglePlayClient:
                 response: Response = session.request(
                     method, url, json=body, timeout=REQUEST_TIMEOUT_SECONDS
                 )
-        except (GoogleAuthError, RequestException) as error:
+        except GoogleAuthError as error:
+            raise StoreUnavailableError(f"Google Play authentication failed: {error}") from error
+        except RequestException as error:
             # The text of the error holds the request URL, and so the purchase token.
             raise StoreUnavailableError(f"Google Play request raised {type(error)}") from None
 

@@ -67,6 +67,7 @@ def submit_quote_request(
         queue_new_lead_emails(lead, photo_count=len(submission.photos))
         db.session.add(lead)
         if submission.photos:
+            # Attachment has no relationship to Lead that would order their inserts.
             db.session.flush()
             add_request_photos(lead, submission.photos)
         notify_new_lead(push, lead)
@@ -83,6 +84,7 @@ def _build_lead(submission: Submission) -> Lead:
         email=content.email,
         phone=content.phone,
         address=find_address(submission.fields, content.answers),
+        # The notification reads this before the flush would set its default.
         notes="",
         answers=label_answers(submission.fields, content.answers),
         source=LeadSource(content.source),

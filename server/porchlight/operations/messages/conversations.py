@@ -79,12 +79,14 @@ def set_last_message(message: Message) -> None:
 @lru_cache
 def _build_paginator(term_count: int, *, is_unread: bool) -> RecordPaginator:
     is_listed = and_(IS_IN_INBOX, IS_UNREAD) if is_unread else IS_IN_INBOX
+    if term_count > 0:
+        is_listed = _build_inbox_search(is_listed, term_count)
     statement = select(
         *SORT_COLUMNS,
         build_nested_record(Lead, ConversationLeadResponse).label("lead"),
         LAST_MESSAGE_COLUMN,
         IS_UNREAD.label("is_unread"),
-    ).where(_build_inbox_search(is_listed, term_count) if term_count else is_listed)
+    ).where(is_listed)
     return Paginator(statement, *SORT_COLUMNS)
 
 

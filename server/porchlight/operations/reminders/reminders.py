@@ -38,9 +38,8 @@ def list_reminders(member: Member, query: ReminderQuery) -> Page[Record]:
         statement = statement.where(Reminder.member_id == member.id)
     if query.is_upcoming_only:
         statement = statement.where(Reminder.due_at > get_current_time())
-    return Paginator(statement, Reminder.due_at, Reminder.id, is_ascending=True).fetch_records(
-        query
-    )
+    paginator = Paginator(statement, Reminder.due_at, Reminder.id, is_ascending=True)
+    return paginator.fetch_records(query)
 
 
 def set_reminder(member: Member, lead_id: UUID, due_at: datetime) -> Reminder:
